@@ -41,8 +41,11 @@ export const LOCATION_REASONS = ['client out of home', 'GPS problem', 'other'] a
 export const NO_FIX_REASON = 'location unavailable';
 export type ExceptionReason = (typeof LOCATION_REASONS)[number] | typeof NO_FIX_REASON;
 
-export const CLOCK_IN_TIME_REASONS = ['schedule changed', 'arrived early or late', 'other'] as const;
+export const CLOCK_IN_TIME_REASONS = [
+  'schedule changed',
+  'arrived early or late',
+  'other',
+] as const;
 export const LATE_CLOCK_OUT_REASON = 'forgot to clock out';
 export type TimeExceptionReason =
-  | (typeof CLOCK_IN_TIME_REASONS)[number]
-  | typeof LATE_CLOCK_OUT_REASON;
+  (typeof CLOCK_IN_TIME_REASONS)[number] | typeof LATE_CLOCK_OUT_REASON;

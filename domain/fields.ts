@@ -34,3 +34,10 @@ export function defaultToNull<Schema extends z.ZodType>(
 ): z.ZodDefault<z.ZodNullable<Schema>> {
   return schema.nullable().default(null);
 }
+
+/** The fields by which the server answers an uploaded clock event or sign-off. */
+export const uploadResultSchema = z.object({
+  syncState: z.enum(['queued', 'sent', 'rejected']),
+  rejectReason: defaultToNull(z.string()),
+});
+export type UploadResult = z.infer<typeof uploadResultSchema>;
