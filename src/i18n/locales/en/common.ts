@@ -1,0 +1,18 @@
+export const common = {
+  appName: 'Doorstep',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  settings: 'Settings',
+  clockIn: 'Clock In',
+  clockOut: 'Clock Out',
+  clockOutFirst: 'Clock out of {{client}} first.',
+  clientUnavailable: 'Client details unavailable',
+  callAgency: 'Call agency',
+  callFailed: 'This phone cannot make the call. The number is {{phoneNumber}}.',
+  loadFailedTitle: 'We could not load this',
+  loadFailedBody: 'Check your signal and try again. Times saved on this phone are safe.',
+};

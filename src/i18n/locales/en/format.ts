@@ -1,0 +1,16 @@
+export const format = {
+  weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
+  shortWeekdays: 'Sun Mon Tue Wed Thu Fri Sat',
+  months: 'January February March April May June July August September October November December',
+  shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+  am: 'AM',
+  pm: 'PM',
+  date: '{{month}} {{day}}',
+  longDate: '{{month}} {{day}}',
+  dateRange: '{{month}} {{firstDay}} – {{lastDay}}',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  lastUpdated: 'Last updated {{time}}',
+  duration: '{{hours}} h {{minutes}} m',
+};
