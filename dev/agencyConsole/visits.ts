@@ -1,0 +1,122 @@
+import {randomUUID} from 'node:crypto';
+import {HOUR_MS, MINUTE_MS} from '../../domain/calendar';
+import {
+  getEventFix,
+  summarizeClockEvent,
+  type ClockEvent,
+  type ClockType,
+} from '../../domain/clockEvent';
+import {assessLocation, getClientCoordinates} from '../../domain/location';
+import type {Agency, Caregiver, Client, Visit} from '../../domain/records';
+import {isWithinClockInWindow} from '../../domain/visitTiming';
+import {applyClockEvent} from '../../domain/visitTransition';
+import {createFixNear, DEFAULT_HOME} from '../standIns/locationFixes';
+import {createUniqueId, saveRecord} from './documents';
+import {DEFAULT_SERVICE_CODE} from './services';
+
+const DEFAULT_DURATION_MINUTES = 120;
+
+export interface VisitParties {
+  agency: Agency;
+  caregiver: Caregiver;
+  client: Client;
+}
+
+export interface CompletedVisitOverrides extends Partial<Visit> {
+  /** Defaults to `scheduledStart`, or else to the time at which the visit ends an hour ago. */
+  clockInTime?: number;
+  /** Each event defaults to an accurate fix 40 m from the home, with no reason. */
+  clockIn?: Partial<ClockEvent>;
+  clockOut?: Partial<ClockEvent>;
+}
+
+/** Builds a two-hour scheduled visit that starts now, without saving it. */
+export function buildVisit(
+  {caregiver, client}: Omit<VisitParties, 'agency'>,
+  overrides: Partial<Visit> = {},
+): Visit {
+  const scheduledStart = overrides.scheduledStart ?? Date.now();
+  return {
+    id: createUniqueId('visit'),
+    agencyId: caregiver.agencyId,
+    caregiverId: caregiver.id,
+    clientId: client.id,
+    serviceCode: DEFAULT_SERVICE_CODE,
+    scheduledStart,
+    scheduledEnd: scheduledStart + DEFAULT_DURATION_MINUTES * MINUTE_MS,
+    source: 'scheduled',
+    state: 'scheduled',
+    evvStatus: 'none',
+    clockInId: null,
+    clockOutId: null,
+    durationMinutes: null,
+    careNotes: null,
+    clientName: null,
+    clockInSummary: null,
+    clockOutSummary: null,
+    ...overrides,
+  };
+}
+
+function clockVisit(
+  visit: Visit,
+  {agency, client}: VisitParties,
+  overrides: Partial<ClockEvent> & {type: ClockType; deviceTime: number},
+): Visit {
+  const event: ClockEvent = {
+    id: randomUUID(),
+    agencyId: visit.agencyId,
+    caregiverId: visit.caregiverId,
+    visitId: visit.id,
+    ...createFixNear(getClientCoordinates(client) ?? DEFAULT_HOME),
+    exceptionReason: null,
+    timeExceptionReason: null,
+    exceptionNote: null,
+    manualVisit: null,
+    ...overrides,
+  };
+  const {distanceM, exceptionCodes} = assessLocation(getEventFix(event), client, agency);
+  if (event.type === 'in' && !isWithinClockInWindow(visit, event.deviceTime)) {
+    exceptionCodes.push('outside_window');
+  }
+  if (event.exceptionReason !== null || event.timeExceptionReason !== null) {
+    exceptionCodes.push('exception_reason_present');
+  }
+  return applyClockEvent(visit, event, summarizeClockEvent(event, distanceM, exceptionCodes));
+}
+
+/**
+ * Builds a visit as the server leaves it after both events, without saving it. Only the summaries
+ * exist: `clockEvents` documents would each run a trigger, and no screen reads accepted ones.
+ */
+export function buildCompletedVisit(
+  parties: VisitParties,
+  {clockInTime, clockIn, clockOut, ...overrides}: CompletedVisitOverrides = {},
+): Visit {
+  const durationMs = (overrides.durationMinutes ?? DEFAULT_DURATION_MINUTES) * MINUTE_MS;
+  const startTime = clockInTime ?? overrides.scheduledStart ?? Date.now() - durationMs - HOUR_MS;
+  const endTime = startTime + durationMs;
+  const isManual = overrides.source === 'manual';
+  const visit = buildVisit(parties, {
+    scheduledStart: isManual ? null : startTime,
+    scheduledEnd: isManual ? null : endTime,
+    clientName: parties.client.displayName,
+    ...overrides,
+  });
+  const opened = clockVisit(visit, parties, {type: 'in', deviceTime: startTime, ...clockIn});
+  const completed = clockVisit(opened, parties, {type: 'out', deviceTime: endTime, ...clockOut});
+  const isVerified = [completed.clockInSummary, completed.clockOutSummary].every(
+    summary => summary?.exceptionCodes.length === 0,
+  );
+  return {...completed, evvStatus: isVerified ? 'verified' : 'exception', ...overrides};
+}
+
+export function createVisit(...args: Parameters<typeof buildVisit>): Promise<Visit> {
+  return saveRecord('visits', buildVisit(...args));
+}
+
+export function createCompletedVisit(
+  ...args: Parameters<typeof buildCompletedVisit>
+): Promise<Visit> {
+  return saveRecord('visits', buildCompletedVisit(...args));
+}
