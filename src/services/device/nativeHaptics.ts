@@ -1,0 +1,8 @@
+import HapticFeedback from 'react-native-haptic-feedback';
+import type {HapticsService} from './types';
+
+export const nativeHaptics: HapticsService = {
+  signalSuccess() {
+    HapticFeedback.trigger('notificationSuccess', {enableVibrateFallback: true});
+  },
+};
