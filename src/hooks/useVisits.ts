@@ -1,0 +1,50 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useMemo} from 'react';
+import {useShallow} from 'zustand/react/shallow';
+import {buildRejectedVisits, type RejectedVisit} from '../../domain/rejections';
+import {buildVisitViews, type ClientRecords, type VisitView} from '../../domain/visitView';
+import {useQueueEntries, useRecords, useSession} from './useSession';
+
+function useClientRecords(): ClientRecords {
+  return useRecords(useShallow(({clients, authorizations}) => ({clients, authorizations})));
+}
+
+/** The open visits and those from today on, with the pending events applied. */
+export function useCurrentVisits(): VisitView[] {
+  const currentVisits = useRecords(records => records.currentVisits);
+  const entries = useQueueEntries();
+  const clientRecords = useClientRecords();
+  return useMemo(
+    () => buildVisitViews(currentVisits, entries, clientRecords),
+    [currentVisits, entries, clientRecords],
+  );
+}
+
+/** Every cached visit, or null while the past ones are read from storage. Refreshes a stale copy. */
+export function useAllVisits(): VisitView[] | null {
+  const session = useSession();
+  const currentVisits = useRecords(records => records.currentVisits);
+  const pastVisits = useRecords(records => records.pastVisits);
+  const entries = useQueueEntries();
+  const clientRecords = useClientRecords();
+  useFocusEffect(
+    useCallback(() => {
+      session.loadHistory();
+    }, [session]),
+  );
+  return useMemo(
+    () => pastVisits && buildVisitViews([...pastVisits, ...currentVisits], entries, clientRecords),
+    [pastVisits, currentVisits, entries, clientRecords],
+  );
+}
+
+/** `visits` supplies the names for events that another phone recorded. */
+export function useRejectedVisits(visits: VisitView[] | null): RejectedVisit[] {
+  const rejectedEvents = useRecords(records => records.rejectedEvents);
+  const entries = useQueueEntries();
+  const clientRecords = useClientRecords();
+  return useMemo(
+    () => buildRejectedVisits(visits ?? [], entries, {...clientRecords, rejectedEvents}),
+    [visits, entries, clientRecords, rejectedEvents],
+  );
+}
