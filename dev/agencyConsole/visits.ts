@@ -1,15 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {HOUR_MS, MINUTE_MS} from '../../domain/calendar';
-import {
-  getEventFix,
-  summarizeClockEvent,
-  type ClockEvent,
-  type ClockType,
-} from '../../domain/clockEvent';
-import {assessLocation, getClientCoordinates} from '../../domain/location';
+import type {ClockEvent} from '../../domain/clockEvent';
+import {evaluateClockEvent} from '../../domain/clockEventEvaluation';
+import {getClientCoordinates} from '../../domain/location';
 import type {Agency, Caregiver, Client, Visit} from '../../domain/records';
-import {isWithinClockInWindow} from '../../domain/visitTiming';
-import {applyClockEvent} from '../../domain/visitTransition';
 import {createFixNear, DEFAULT_HOME} from '../standIns/locationFixes';
 import {createUniqueId, saveRecord} from './documents';
 import {DEFAULT_SERVICE_CODE} from './services';
@@ -61,7 +55,7 @@ export function buildVisit(
 function clockVisit(
   visit: Visit,
   {agency, client}: VisitParties,
-  overrides: Partial<ClockEvent> & {type: ClockType; deviceTime: number},
+  overrides: Partial<ClockEvent> & Pick<ClockEvent, 'type' | 'deviceTime'>,
 ): Visit {
   const event: ClockEvent = {
     id: randomUUID(),
@@ -75,14 +69,20 @@ function clockVisit(
     manualVisit: null,
     ...overrides,
   };
-  const {distanceM, exceptionCodes} = assessLocation(getEventFix(event), client, agency);
-  if (event.type === 'in' && !isWithinClockInWindow(visit, event.deviceTime)) {
-    exceptionCodes.push('outside_window');
+  const uploadedEvent = {...event, uploadAttemptTime: event.deviceTime};
+  const evaluation = evaluateClockEvent(uploadedEvent, event.deviceTime, {
+    agency: {status: 'parsed', record: agency},
+    visit: {status: 'parsed', record: visit},
+    client: {status: 'parsed', record: client},
+    authorizations: [],
+    caregiverVisits: [],
+  });
+  if (evaluation.syncState === 'rejected') {
+    throw new Error(
+      `Cannot clock visit: type=${event.type}, rejectReason=${evaluation.rejectReason}`,
+    );
   }
-  if (event.exceptionReason !== null || event.timeExceptionReason !== null) {
-    exceptionCodes.push('exception_reason_present');
-  }
-  return applyClockEvent(visit, event, summarizeClockEvent(event, distanceM, exceptionCodes));
+  return evaluation.visit;
 }
 
 /**
@@ -100,15 +100,12 @@ export function buildCompletedVisit(
   const visit = buildVisit(parties, {
     scheduledStart: isManual ? null : startTime,
     scheduledEnd: isManual ? null : endTime,
-    clientName: parties.client.displayName,
     ...overrides,
+    state: 'scheduled',
   });
   const opened = clockVisit(visit, parties, {type: 'in', deviceTime: startTime, ...clockIn});
   const completed = clockVisit(opened, parties, {type: 'out', deviceTime: endTime, ...clockOut});
-  const isVerified = [completed.clockInSummary, completed.clockOutSummary].every(
-    summary => summary?.exceptionCodes.length === 0,
-  );
-  return {...completed, evvStatus: isVerified ? 'verified' : 'exception', ...overrides};
+  return {...completed, ...overrides};
 }
 
 export function createVisit(...args: Parameters<typeof buildVisit>): Promise<Visit> {
