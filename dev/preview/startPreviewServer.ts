@@ -9,7 +9,10 @@ export interface PreviewServer extends BackgroundProcess {
   url: string;
 }
 
-/** Vite runs in its own process, because it is an ES module that Jest cannot load. */
+/**
+ * Vite runs in its own process, because it is an ES module that Jest cannot load. It allows one
+ * server for each checkout, whatever the port.
+ */
 export async function startPreviewServer(port: number): Promise<PreviewServer> {
   await checkPortIsFree(port, 'preview server');
   const server = await startBackgroundProcess({

@@ -24,11 +24,10 @@ body > div[style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-/* react-native-web marks each outermost Text with dir="auto". Icons keep their font and size. */
+/* react-native-web marks each outermost Text with dir="auto". Icons keep their font. */
 [dir='auto']:not([style*='MaterialIcons']),
 input,
 textarea,
 select {
   font-family: Inter, system-ui, sans-serif !important;
-  zoom: var(--text-scale);
 }

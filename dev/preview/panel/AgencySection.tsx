@@ -34,9 +34,7 @@ export function AgencySection({getControl}: AgencySectionProps): ReactElement {
       <h2>Agency</h2>
       <div className="row">
         <button onClick={() => runAction('cancel-next-visit')}>Cancel next visit</button>
-        <button onClick={() => runAction('toggle-unscheduled-visits')}>
-          Switch unscheduled visits
-        </button>
+        <button onClick={() => runAction('toggle-unscheduled-visits')}>Switch unscheduled</button>
         <button onClick={sendPushMessage}>Send push message</button>
       </div>
       <p role="status">{message}</p>
