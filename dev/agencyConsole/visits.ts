@@ -4,6 +4,7 @@ import type {ClockEvent} from '../../domain/clockEvent';
 import {evaluateClockEvent} from '../../domain/clockEventEvaluation';
 import {getClientCoordinates} from '../../domain/location';
 import type {Agency, Caregiver, Client, Visit} from '../../domain/records';
+import {createManualVisit} from '../../domain/visitTransition';
 import {createFixNear, DEFAULT_HOME} from '../standIns/locationFixes';
 import {createUniqueId, saveRecord} from './documents';
 import {DEFAULT_SERVICE_CODE} from './services';
@@ -30,24 +31,15 @@ export function buildVisit(
   overrides: Partial<Visit> = {},
 ): Visit {
   const scheduledStart = overrides.scheduledStart ?? Date.now();
+  const unstartedVisit = createManualVisit(
+    {visitId: createUniqueId('visit'), agencyId: caregiver.agencyId, caregiverId: caregiver.id},
+    {clientId: client.id, serviceCode: DEFAULT_SERVICE_CODE},
+  );
   return {
-    id: createUniqueId('visit'),
-    agencyId: caregiver.agencyId,
-    caregiverId: caregiver.id,
-    clientId: client.id,
-    serviceCode: DEFAULT_SERVICE_CODE,
+    ...unstartedVisit,
+    source: 'scheduled',
     scheduledStart,
     scheduledEnd: scheduledStart + DEFAULT_DURATION_MINUTES * MINUTE_MS,
-    source: 'scheduled',
-    state: 'scheduled',
-    evvStatus: 'none',
-    clockInId: null,
-    clockOutId: null,
-    durationMinutes: null,
-    careNotes: null,
-    clientName: null,
-    clockInSummary: null,
-    clockOutSummary: null,
     ...overrides,
   };
 }
