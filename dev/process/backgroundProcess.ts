@@ -62,14 +62,14 @@ export async function startBackgroundProcess(
   closeSync(logFile);
   const exited = once(child, 'exit');
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     if (!child.killed) {
       child.kill('SIGINT');
     }
     await exited;
-    stopFunctions.delete(stop);
+    stopFunctions.delete(stopProcess);
   }
-  stopFunctions.add(stop);
+  stopFunctions.add(stopProcess);
 
   function createError(problem: string): SetupError {
     return new SetupError(`The ${options.name} process ${problem}. See ${logPath}`);
@@ -103,8 +103,8 @@ export async function startBackgroundProcess(
   try {
     await waitUntilReady();
   } catch (error) {
-    await stop();
+    await stopProcess();
     throw error;
   }
-  return {logPath, waitForFailure, stop};
+  return {logPath, waitForFailure, stop: stopProcess};
 }
