@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useRecords} from '../hooks/useSession';
 import {spacing} from '../theme';
 import {AppText} from './AppText';
 import {Avatar} from './Avatar';
@@ -20,6 +21,7 @@ interface TabScreenProps {
 export function TabScreen({title, subtitle, children}: TabScreenProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const caregiverName = useRecords(records => records.caregiver.displayName);
   return (
     <SkyBackdrop>
       <HeaderBar>
@@ -38,7 +40,7 @@ export function TabScreen({title, subtitle, children}: TabScreenProps): ReactEle
           onPress={() => navigation.navigate('Settings')}
           style={styles.settings}
         >
-          <Avatar tone="success" />
+          <Avatar name={caregiverName} tone="success" />
         </Touchable>
       </HeaderBar>
       {children}

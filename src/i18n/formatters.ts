@@ -1,8 +1,7 @@
 import type {TFunction} from 'i18next';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+import {DAY_MS, MINUTE_MS} from '../../domain/calendar';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
 const MAX_FEET = 1000;
@@ -31,6 +30,8 @@ export interface Formatters {
   formatDayRange(firstDay: string, lastDay: string): string;
   /** "4 h 0 m" */
   formatDuration(minutes: number): string;
+  /** "40 min" under an hour, and otherwise as `formatDuration`. */
+  formatShortDuration(minutes: number): string;
   /** "131 ft (40 m)" or "0.3 mi (500 m)" */
   formatDistance(meters: number): string;
   /** The hour in the agency timezone, from 0 to 23. */
@@ -133,6 +134,10 @@ export function createFormatters(t: TFunction, timezone: string): Formatters {
     });
   }
 
+  function formatDuration(minutes: number): string {
+    return t('format.duration', {hours: Math.floor(minutes / 60), minutes: minutes % 60});
+  }
+
   return {
     formatTime,
     formatTimeRange,
@@ -145,8 +150,9 @@ export function createFormatters(t: TFunction, timezone: string): Formatters {
     formatWeekday: day => getWeekday(new Date(day)),
     formatWeekdayAndDate: day => `${getWeekday(new Date(day))} ${new Date(day).getUTCDate()}`,
     formatDayRange,
-    formatDuration: minutes =>
-      t('format.duration', {hours: Math.floor(minutes / 60), minutes: minutes % 60}),
+    formatDuration,
+    formatShortDuration: minutes =>
+      minutes < 60 ? t('format.minutes', {minutes}) : formatDuration(minutes),
     formatDistance,
     getHour: time => getWallClock(time).getUTCHours(),
   };

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {HistoryRow} from '../../domain/history';
 
 export type TabParamList = {
   Schedule: undefined;
@@ -13,10 +14,9 @@ export type ClockConfirmParams =
   | {type: 'in'; manualVisit: {clientId: string; serviceCode: string}};
 
 export type RootStackParamList = {
-  SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   VisitDetail: {visitId: string};
-  HistoryDetail: {visitId: string};
+  HistoryDetail: {kind: HistoryRow['kind']; visitId: string};
   ClockConfirm: ClockConfirmParams;
   ManualVisit: undefined;
   Settings: undefined;

@@ -11,8 +11,10 @@ export const common = {
   clockOut: 'Clock Out',
   clockOutFirst: 'Clock out of {{client}} first.',
   clientUnavailable: 'Client details unavailable',
+  otherClient: 'your current client',
   callAgency: 'Call agency',
   callFailed: 'This phone cannot make the call. The number is {{phoneNumber}}.',
+  saveFailed: 'This phone could not save that. Free up some space and try again.',
   loadFailedTitle: 'We could not load this',
   loadFailedBody: 'Check your signal and try again. Times saved on this phone are safe.',
 };

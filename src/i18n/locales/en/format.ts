@@ -13,4 +13,5 @@ export const format = {
   yesterday: 'Yesterday',
   lastUpdated: 'Last updated {{time}}',
   duration: '{{hours}} h {{minutes}} m',
+  minutes: '{{minutes}} min',
 };

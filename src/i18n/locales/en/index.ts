@@ -1,7 +1,33 @@
 import {clock} from './clock';
 import {common} from './common';
 import {format} from './format';
+import {history} from './history';
+import {hours} from './hours';
+import {launch} from './launch';
 import {manual} from './manual';
+import {outcomes} from './outcomes';
+import {schedule} from './schedule';
+import {settings} from './settings';
+import {signIn} from './signIn';
 import {signoff} from './signoff';
+import {sync} from './sync';
+import {tabs} from './tabs';
+import {visit} from './visit';
 
-export const en = {clock, common, format, manual, signoff};
+export const en = {
+  clock,
+  common,
+  format,
+  history,
+  hours,
+  launch,
+  manual,
+  outcomes,
+  schedule,
+  settings,
+  signIn,
+  signoff,
+  sync,
+  tabs,
+  visit,
+};

@@ -11,8 +11,10 @@ export const common = {
   clockOut: 'Marcar salida',
   clockOutFirst: 'Primero marque la salida con {{client}}.',
   clientUnavailable: 'Datos del cliente no disponibles',
+  otherClient: 'su cliente actual',
   callAgency: 'Llamar a la agencia',
   callFailed: 'Este teléfono no puede hacer la llamada. El número es {{phoneNumber}}.',
+  saveFailed: 'Este teléfono no pudo guardar eso. Libere espacio e intente de nuevo.',
   loadFailedTitle: 'No pudimos cargar esto',
   loadFailedBody:
     'Revise su señal e intente de nuevo. Las horas guardadas en este teléfono están seguras.',

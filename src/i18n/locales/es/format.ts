@@ -14,4 +14,5 @@ export const format = {
   yesterday: 'Ayer',
   lastUpdated: 'Actualizado: {{time}}',
   duration: '{{hours}} h {{minutes}} min',
+  minutes: '{{minutes}} min',
 };

@@ -1,0 +1,28 @@
+export const settings = {
+  language: 'Language',
+  appearance: 'Appearance',
+  sameAsPhone: 'Same as phone',
+  light: 'Light',
+  dark: 'Dark',
+  location: 'Your location',
+  locationSummary: 'Read only when you clock in, clock out or sign off',
+  locationDetail:
+    'It shows your agency that you were at the client’s home. Doorstep never tracks you in between.',
+  version: 'Doorstep {{version}}',
+  signOut: 'Sign out',
+  staySignedIn: 'Stay signed in',
+  signOutAnyway: 'Sign out anyway',
+  confirmSignOut: 'Yes, sign out',
+  warningTitle: 'Before you sign out',
+  pendingWarning_one: '{{count}} saved event has not been sent',
+  pendingWarning_other: '{{count}} saved events have not been sent',
+  pendingWarningBody: 'Sync first, so that your agency gets your time.',
+  openVisitWarning: 'You are still clocked in with {{client}}',
+  openVisitWarningBody: 'Clock out first, so that the visit ends at the right time.',
+  confirmationTitle: 'Are you sure?',
+  pendingConfirmation:
+    'What was not sent stays on this phone. Your agency will not get it until you sign in here again.',
+  openVisitConfirmation: 'Your visit stays open until you sign in again and clock out.',
+  readyTitle: 'Sign out?',
+  readyBody: 'Everything is sent. You will need your password and a signal to sign in again.',
+};

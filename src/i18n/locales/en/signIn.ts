@@ -1,0 +1,42 @@
+export const signIn = {
+  tagline: 'Clock in, give care, clock out.',
+  login: 'Username or e-mail',
+  loginRequired: 'Enter your username or e-mail.',
+  password: 'Password',
+  passwordRequired: 'Enter your password.',
+  tooLong: 'That is too long. Check what you typed.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  submit: 'Sign in',
+  loginSource: 'Your agency gives you your login.',
+  problem: {
+    wrong_login: 'Check your login or contact your agency.',
+    deactivated: 'Your agency has deactivated this login.',
+    unsubscribed: 'Your agency’s Doorstep service is not active. Contact your agency.',
+    no_network: 'Connect to sign in.',
+    too_many_attempts: 'Too many tries. Wait 15 minutes and try again.',
+    incomplete_account: 'Your agency has not finished setting up this login. Contact your agency.',
+    expired: 'Your session has ended.',
+    storage_failed: 'This phone could not save your sign-in. Free up some space and try again.',
+    unexpected: 'Something went wrong. Try again in a moment.',
+  },
+  signInAgain: 'Sign in again to continue.',
+  savedEvents_one: 'Sign in again, and your {{count}} saved event will be sent.',
+  savedEvents_other: 'Sign in again, and your {{count}} saved events will be sent.',
+  unsentTimes_one:
+    'This time was not sent. Give it to your agency. It stays on this phone and is sent if your access returns.',
+  unsentTimes_other:
+    'These times were not sent. Give them to your agency. They stay on this phone and are sent if your access returns.',
+  reset: {
+    title: 'Forgot password?',
+    instructions: 'Enter your e-mail and we will send you a link to choose a new password.',
+    submit: 'Send reset link',
+    done: 'Back to sign in',
+    sentTitle: 'Check your e-mail',
+    sentBody: 'If that address has a Doorstep login, a reset link is on its way.',
+    contactAgencyTitle: 'Ask your agency to reset your password',
+    contactAgencyBody:
+      'A link can only go to an e-mail address. If your login has one, enter it instead.',
+    noNetwork: 'Connect to send the link.',
+  },
+};

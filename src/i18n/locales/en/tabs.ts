@@ -1,0 +1,1 @@
+export const tabs = {schedule: 'Schedule', history: 'History', hours: 'Hours', signoff: 'Sign-off'};

@@ -1,0 +1,42 @@
+export const signIn = {
+  tagline: 'Marque entrada, cuide, marque salida.',
+  login: 'Usuario o correo',
+  loginRequired: 'Escriba su usuario o correo.',
+  password: 'Contraseña',
+  passwordRequired: 'Escriba su contraseña.',
+  tooLong: 'Es demasiado largo. Revise lo que escribió.',
+  showPassword: 'Mostrar contraseña',
+  hidePassword: 'Ocultar contraseña',
+  submit: 'Iniciar sesión',
+  loginSource: 'Su agencia le da su usuario y contraseña.',
+  problem: {
+    wrong_login: 'Revise sus datos o comuníquese con su agencia.',
+    deactivated: 'Su agencia desactivó esta cuenta.',
+    unsubscribed: 'El servicio de Doorstep de su agencia no está activo. Hable con su agencia.',
+    no_network: 'Conéctese para iniciar sesión.',
+    too_many_attempts: 'Demasiados intentos. Espere 15 minutos e intente de nuevo.',
+    incomplete_account: 'Su agencia no ha terminado de crear esta cuenta. Hable con su agencia.',
+    expired: 'Su sesión terminó.',
+    storage_failed: 'Este teléfono no pudo guardar su sesión. Libere espacio e intente de nuevo.',
+    unexpected: 'Algo salió mal. Intente de nuevo en un momento.',
+  },
+  signInAgain: 'Inicie sesión otra vez para seguir.',
+  savedEvents_one: 'Inicie sesión otra vez y se enviará {{count}} registro guardado.',
+  savedEvents_other: 'Inicie sesión otra vez y se enviarán sus {{count}} registros guardados.',
+  unsentTimes_one:
+    'Esta hora no se envió. Désela a su agencia. Queda en este teléfono y se enviará si recupera el acceso.',
+  unsentTimes_other:
+    'Estas horas no se enviaron. Déselas a su agencia. Quedan en este teléfono y se enviarán si recupera el acceso.',
+  reset: {
+    title: '¿Olvidó su contraseña?',
+    instructions: 'Escriba su correo y le enviaremos un enlace para elegir una contraseña nueva.',
+    submit: 'Enviar enlace',
+    done: 'Volver al inicio',
+    sentTitle: 'Revise su correo',
+    sentBody: 'Si ese correo tiene una cuenta de Doorstep, el enlace va en camino.',
+    contactAgencyTitle: 'Pida a su agencia una contraseña nueva',
+    contactAgencyBody:
+      'El enlace solo se puede enviar a un correo. Si su cuenta tiene uno, escríbalo.',
+    noNetwork: 'Conéctese para enviar el enlace.',
+  },
+};

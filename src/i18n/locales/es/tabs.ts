@@ -1,0 +1,1 @@
+export const tabs = {schedule: 'Agenda', history: 'Historial', hours: 'Horas', signoff: 'Firma'};

@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {MINUTE_MS} from '../../../domain/calendar';
+import {getNextClockType} from '../../../domain/clockAttempt';
+import type {VisitView} from '../../../domain/visitView';
+import {AppText} from '../../components/AppText';
+import {contentStyles} from '../../components/contentStyles';
+import {Icon} from '../../components/Icon';
+import {ClockButton} from '../../components/visit/ClockButton';
+import {getVisitStatus} from '../../components/visit/visitStatus';
+import {VisitSummaryCard} from '../../components/visit/VisitSummaryCard';
+import {VisitTimer} from '../../components/visit/VisitTimer';
+import {useFormatters} from '../../hooks/useFormatters';
+import {formatScheduledTimes, getServiceName} from '../../i18n/visitText';
+
+interface PinnedVisitCardProps {
+  visit: VisitView;
+  currentTime: number;
+}
+
+export function PinnedVisitCard({visit, currentTime}: PinnedVisitCardProps): ReactElement {
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const navigation = useNavigation();
+  const clockType = getNextClockType(visit);
+
+  function getOverline(): string {
+    if (clockType === 'out') {
+      return visit.clockInSummary
+        ? t('visit.clockedInAt', {
+            time: formatters.formatDayAndTime(visit.clockInSummary.deviceTime, currentTime),
+          })
+        : t('schedule.currentVisit');
+    }
+    const minutesUntilStart = Math.ceil(
+      ((visit.scheduledStart ?? currentTime) - currentTime) / MINUTE_MS,
+    );
+    return minutesUntilStart > 0
+      ? t('schedule.startsIn', {duration: formatters.formatShortDuration(minutesUntilStart)})
+      : t('schedule.dueNow');
+  }
+
+  return (
+    <VisitSummaryCard
+      visit={visit}
+      status={getVisitStatus(t, visit)}
+      overline={getOverline()}
+      summary={`${formatScheduledTimes(t, formatters, visit)} · ${getServiceName(visit)}`}
+      onPress={() => navigation.navigate('VisitDetail', {visitId: visit.id})}
+    >
+      {clockType === 'out' && <VisitTimer visit={visit} />}
+      {clockType === 'in' && visit.client && (
+        <View style={contentStyles.row}>
+          <Icon name="place" />
+          <AppText tone="neutral">{visit.client.address}</AppText>
+        </View>
+      )}
+      {clockType && <ClockButton type={clockType} visitId={visit.id} />}
+    </VisitSummaryCard>
+  );
+}

@@ -1,0 +1,89 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getAgencyDay} from '../../../domain/calendar';
+import {listSignoffNotices} from '../../../domain/rejections';
+import type {VisitView} from '../../../domain/visitView';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {CallOwnAgencyButton} from '../../components/RecordNotices';
+import {useSaveFailureToast} from '../../components/useSaveFailureToast';
+import {STATUS_STYLES} from '../../components/visit/visitStatus';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useQueueEntries, useRecords, useSession} from '../../hooks/useSession';
+import {useRejectedVisits} from '../../hooks/useVisits';
+import {describeRejection, describeRejectionNextStep} from '../../i18n/outcomeText';
+import {formatClockTimes} from '../../i18n/visitText';
+
+interface RejectionNoticeProps {
+  title: string;
+  body: string[];
+  entryIds: string[];
+}
+
+function RejectionNotice({title, body, entryIds}: RejectionNoticeProps): ReactElement {
+  const {t} = useTranslation();
+  const {queue} = useSession();
+  const showSaveFailure = useSaveFailureToast();
+  return (
+    <Notice
+      {...STATUS_STYLES.rejected}
+      title={title}
+      body={body}
+      actions={
+        <>
+          <CallOwnAgencyButton />
+          <Button
+            variant="secondary"
+            label={t('common.dismiss')}
+            onPress={() => queue.dismissNotices(entryIds).catch(showSaveFailure)}
+          />
+        </>
+      }
+    />
+  );
+}
+
+/** One notice for each rejected visit and sign-off, until the caregiver dismisses it. */
+export function RejectionNotices({visits}: {visits: VisitView[]}): ReactElement {
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const timezone = useRecords(records => records.agency.timezone);
+  const rejectedVisits = useRejectedVisits(visits).filter(
+    ({noticeEntryIds}) => noticeEntryIds.length > 0,
+  );
+  const rejectedSignoffs = listSignoffNotices(useQueueEntries());
+  return (
+    <>
+      {rejectedVisits.map(rejectedVisit => {
+        const {visitId, visit, time, clockIn, clockOut, rejectReason} = rejectedVisit;
+        const client = visit?.clientName;
+        return (
+          <RejectionNotice
+            key={visitId}
+            title={
+              client ? t('outcomes.rejectedNoticeTitle', {client}) : t('outcomes.rejectedTitle')
+            }
+            body={[
+              `${formatters.formatDay(getAgencyDay(time, timezone))} · ${formatClockTimes(t, formatters, clockIn, clockOut)}`,
+              describeRejection(t, rejectReason),
+              describeRejectionNextStep(t, rejectedVisit),
+            ]}
+            entryIds={rejectedVisit.noticeEntryIds}
+          />
+        );
+      })}
+      {rejectedSignoffs.map(({record, clientName, rejectReason}) => (
+        <RejectionNotice
+          key={record.id}
+          title={t('outcomes.rejectedSignoffTitle', {client: clientName})}
+          body={[
+            formatters.formatDay(record.day),
+            describeRejection(t, rejectReason),
+            t('outcomes.rejectedSignoffNextStep'),
+          ]}
+          entryIds={[record.id]}
+        />
+      ))}
+    </>
+  );
+}
