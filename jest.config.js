@@ -8,7 +8,9 @@ const ES_MODULE_PACKAGES = [
 
 const sharedOptions = {
   transform: {'\\.(js|mjs|ts|tsx)$': 'babel-jest'},
-  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(.*/node_modules/)?(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
 };
 
 function getTestPatterns(directories) {
@@ -39,7 +41,10 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       testMatch: getTestPatterns(['device', 'ui', 'acceptance']),
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/nativeSetup.ts'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/__tests__/support/nativeSetup.ts',
+      ],
     },
   ],
 };

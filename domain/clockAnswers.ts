@@ -31,9 +31,10 @@ export const EMPTY_CLOCK_ANSWERS: ClockAnswers = {
 export type ClockAnswerError =
   'reason_required' | 'note_required' | 'note_too_long' | 'confirmation_required';
 
+type ChosenReasons = Pick<ClockAnswers, 'locationReason' | 'timeReason' | 'forgotToClockOut'>;
 type EventReasons = Pick<ClockEvent, 'exceptionReason' | 'timeExceptionReason'>;
 
-function getEventReasons(answers: ClockAnswers, requirements: ClockRequirements): EventReasons {
+function getEventReasons(answers: ChosenReasons, requirements: ClockRequirements): EventReasons {
   const locationReason = requirements.needsLocationReason ? answers.locationReason : null;
   const timeReason = requirements.needsTimeReason ? answers.timeReason : null;
   const isLateClockOut = requirements.offersLateClockOutReason && answers.forgotToClockOut;
@@ -44,7 +45,7 @@ function getEventReasons(answers: ClockAnswers, requirements: ClockRequirements)
 }
 
 export function getNoteMode(
-  answers: ClockAnswers,
+  answers: ChosenReasons,
   requirements: ClockRequirements,
 ): 'required' | 'optional' | 'hidden' {
   const {exceptionReason, timeExceptionReason} = getEventReasons(answers, requirements);

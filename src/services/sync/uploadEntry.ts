@@ -2,12 +2,16 @@ import {isClockEntry, type QueueEntry} from '../../../domain/queueEntry';
 import {hasErrorCode} from '../backend';
 import type {SyncContext} from './syncContext';
 
-function createDocumentFields(entry: QueueEntry, now: number): object {
-  const {id: _documentId, ...fields} = entry.record;
+function writeEntry({requests, clock}: SyncContext, entry: QueueEntry): Promise<void> {
+  const {id, ...fields} = entry.record;
   const timeFields = isClockEntry(entry)
-    ? {deviceTime: new Date(entry.record.deviceTime), uploadAttemptTime: new Date(now)}
+    ? {deviceTime: new Date(entry.record.deviceTime), uploadAttemptTime: new Date(clock.getTime())}
     : {signedAt: new Date(entry.record.signedAt)};
-  return {...fields, ...timeFields, syncState: 'queued'};
+  return requests.createDocument(entry.collection, id, {
+    ...fields,
+    ...timeFields,
+    syncState: 'queued',
+  });
 }
 
 /**
@@ -15,20 +19,15 @@ function createDocumentFields(entry: QueueEntry, now: number): object {
  * write, so a denial is followed by a read. If that is denied too, the account is the cause and
  * the error propagates.
  */
-async function attemptUpload({requests, clock}: SyncContext, entry: QueueEntry): Promise<boolean> {
-  const {collection, record} = entry;
+async function attemptUpload(context: SyncContext, entry: QueueEntry): Promise<boolean> {
   try {
-    await requests.createDocument(
-      collection,
-      record.id,
-      createDocumentFields(entry, clock.getTime()),
-    );
+    await writeEntry(context, entry);
     return true;
   } catch (error) {
     if (!hasErrorCode(error, 'denied')) {
       throw error;
     }
-    return (await requests.getDocument(collection, record.id)) !== null;
+    return (await context.requests.getDocument(entry.collection, entry.record.id)) !== null;
   }
 }
 

@@ -1,0 +1,84 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {ClockRequirements} from '../../../domain/clockAttempt';
+import type {ClockType} from '../../../domain/clockEvent';
+import type {VisitView} from '../../../domain/visitView';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {LocationProgress} from '../../components/location/LocationProgress';
+import {RetakenNotice} from '../../components/location/RetakenNotice';
+import type {LocationReading} from '../../hooks/useLocationFix';
+import {useRecords} from '../../hooks/useSession';
+import {spacing} from '../../theme';
+import {FixNotice} from './FixNotice';
+import {LocationDiagram} from './LocationDiagram';
+import {LocationProblemNotice} from './LocationProblemNotice';
+
+interface LocationPanelProps {
+  type: ClockType;
+  visit: VisitView;
+  location: LocationReading;
+  requirements: ClockRequirements;
+}
+
+/** Shows the progress or the result of the reading. `children` follow a result. */
+export function LocationPanel({
+  type,
+  visit,
+  location,
+  requirements,
+  children,
+}: PropsWithChildren<LocationPanelProps>): ReactElement {
+  const {t} = useTranslation();
+  const geofenceMeters = useRecords(records => records.agency.geofenceMeters);
+  const {state} = location;
+  if (state.status === 'asking' || state.status === 'locating') {
+    return <LocationProgress status={state.status} />;
+  }
+
+  const canImprove = requirements.exceptionCodes.some(code => code !== 'client_location_missing');
+  return (
+    <>
+      {location.isRetaken && <RetakenNotice />}
+      {state.status === 'located' && requirements.distanceM !== null && (
+        <LocationDiagram
+          distanceM={requirements.distanceM}
+          accuracyM={state.fix.accuracyM}
+          geofenceMeters={geofenceMeters}
+        />
+      )}
+      {state.status === 'located' ? (
+        <FixNotice
+          type={type}
+          fix={state.fix}
+          requirements={requirements}
+          hasClient={visit.client !== null}
+        />
+      ) : (
+        <LocationProblemNotice type={type} problem={state.problem} />
+      )}
+      {children}
+      {canImprove ? (
+        <Button
+          variant="secondary"
+          icon="my-location"
+          label={t('common.tryAgain')}
+          onPress={location.readLocation}
+        />
+      ) : (
+        <View style={styles.privacy}>
+          <Icon name="lock" size={14} />
+          <AppText variant="caption" tone="neutral">
+            {t('clock.privacy')}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  privacy: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm},
+});
