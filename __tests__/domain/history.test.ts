@@ -1,0 +1,100 @@
+import {buildHistory} from '../../domain/history';
+import {buildRejectedVisits} from '../../domain/rejections';
+import {
+  createClockEntry,
+  createClockEvent,
+  createCompletedVisit,
+  createOpenVisit,
+  createVisit,
+} from '../support/factories';
+import {ACCOUNT_RECORDS, createViews} from '../support/visitViews';
+
+const CLOCK_OUT_TIME = Date.parse('2027-01-11T11:00-05:00');
+const rejectedEntries = [
+  createClockEntry({}, {rejectReason: 'visit_cancelled'}),
+  createClockEntry(
+    {id: 'event-out', type: 'out', deviceTime: CLOCK_OUT_TIME},
+    {rejectReason: 'visit_not_in_progress'},
+  ),
+];
+
+function getRowKeys(visits, entries, now) {
+  const rejectedVisits = buildRejectedVisits(visits, entries, ACCOUNT_RECORDS);
+  return buildHistory(
+    createViews(visits),
+    rejectedVisits,
+    'America/New_York',
+    Date.parse(now),
+  ).flatMap(section => section.data.map(row => row.key));
+}
+
+function createRejectedDocument() {
+  return {
+    ...createClockEvent(),
+    uploadAttemptTime: 0,
+    distanceM: null,
+    syncState: 'rejected',
+    rejectReason: 'visit_cancelled',
+  };
+}
+
+describe('buildHistory', () => {
+  it('lists completed visits, newest first', () => {
+    const visits = [
+      createCompletedVisit({id: 'older', clockInTime: '2027-01-08T09:00-05:00'}),
+      createCompletedVisit({id: 'newer', clockInTime: '2027-01-08T13:00-05:00'}),
+      createOpenVisit({id: 'open'}),
+    ];
+
+    expect(getRowKeys(visits, [], '2027-01-11T12:00-05:00')).toEqual([
+      'completed/newer',
+      'completed/older',
+    ]);
+  });
+
+  it('case 20: reaches back 60 days and no further', () => {
+    const visits = [
+      createCompletedVisit({id: 'day-60', clockInTime: '2026-11-10T00:00-05:00'}),
+      createCompletedVisit({id: 'day-61', clockInTime: '2026-11-09T23:59-05:00'}),
+      createCompletedVisit({id: 'day-62', clockInTime: '2026-11-08T09:00-05:00'}),
+    ];
+
+    expect(getRowKeys(visits, [], '2027-01-09T12:00-05:00')).toEqual(['completed/day-60']);
+  });
+
+  it('case 12: shows the rejected events of a visit as one row', () => {
+    expect(getRowKeys([], rejectedEntries, '2027-01-11T12:00-05:00')).toEqual(['rejected/visit-1']);
+  });
+});
+
+describe('buildRejectedVisits', () => {
+  it('gives both times and the first reason', () => {
+    expect(buildRejectedVisits([], rejectedEntries, ACCOUNT_RECORDS)).toMatchObject([
+      {
+        rejectReason: 'visit_cancelled',
+        clockIn: {deviceTime: Date.parse('2027-01-11T09:00-05:00')},
+        clockOut: {deviceTime: CLOCK_OUT_TIME},
+      },
+    ]);
+  });
+
+  it('keeps a visit whose notice was dismissed', () => {
+    const entry = createClockEntry({}, {rejectReason: 'visit_cancelled', isNoticeDismissed: true});
+
+    expect(buildRejectedVisits([], [entry], ACCOUNT_RECORDS)).toMatchObject([{noticeEntryIds: []}]);
+  });
+
+  it('includes an event that another phone recorded', () => {
+    const records = {...ACCOUNT_RECORDS, rejectedEvents: [createRejectedDocument()]};
+
+    expect(buildRejectedVisits([createVisit()], [], records)).toMatchObject([
+      {rejectReason: 'visit_cancelled', visit: {clientName: 'Eleanor Whitfield'}},
+    ]);
+  });
+
+  it('leaves an event that is still pending in the queue to the sync loop', () => {
+    const records = {...ACCOUNT_RECORDS, rejectedEvents: [createRejectedDocument()]};
+
+    expect(buildRejectedVisits([], [createClockEntry()], records)).toEqual([]);
+  });
+});
