@@ -1,6 +1,6 @@
 import type {Auth} from 'firebase-admin/auth';
 import type {DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import {logger} from 'firebase-functions/logger';
 import {findCaregiver, findUser} from './caregiverLookup';
 
 async function syncClaim(firestore: Firestore, auth: Auth, uid: string): Promise<void> {

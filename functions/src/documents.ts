@@ -5,7 +5,7 @@ import type {
   Query,
   Timestamp,
 } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import {logger} from 'firebase-functions/logger';
 import type * as z from 'zod';
 import type {RecordRead} from '../../domain/clockEventEvaluation';
 import type {CollectionName} from '../../domain/firebaseContract';

@@ -38,6 +38,7 @@ export async function handleLoginRequest(
   const email = user?.email ?? `${randomUUID()}@unknown.invalid`;
   const result = await checkPassword(email, password);
 
+  // Identity Toolkit can report a disabled user without checking the password, so return no e-mail.
   if (result === 'disabled') {
     throw new HttpsError('permission-denied', 'The user is disabled.');
   }

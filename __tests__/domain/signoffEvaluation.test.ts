@@ -1,0 +1,45 @@
+import {evaluateSignoff} from '../../domain/signoffEvaluation';
+import {createAgency, createCaregiver, createClient, createSignoff} from '../support/factories';
+
+const MISSING = {status: 'missing'};
+const INVALID = {status: 'invalid', fields: {}};
+
+const createRead = record => ({status: 'parsed', record});
+const createClientRead = fields =>
+  createRead(createClient({liveInCaregiverIds: ['caregiver-1'], ...fields}));
+
+/** Returns the `rejectReason`, or else the `syncState`, of a sign-off made on 2027-01-11 at 23:58. */
+function getResult({day = '2027-01-11', serverTime = '2027-01-11T23:58-05:00', ...records}) {
+  const signoff = createSignoff({day, signedAt: Date.parse('2027-01-11T23:58-05:00')});
+  const evaluation = evaluateSignoff(signoff, Date.parse(serverTime), {
+    agency: createRead(createAgency()),
+    caregiver: createRead(createCaregiver({isLiveIn: true})),
+    client: createClientRead({}),
+    hasAcceptedSignoff: false,
+    ...records,
+  });
+  return evaluation.rejectReason ?? evaluation.syncState;
+}
+
+it('case 21: accepts a sign-off of 23:58 that is uploaded at 00:10', () => {
+  expect(getResult({serverTime: '2027-01-12T00:10-05:00'})).toBe('sent');
+});
+
+it('accepts a sign-off from a clock that is 10 minutes fast', () => {
+  expect(getResult({serverTime: '2027-01-11T23:48-05:00'})).toBe('sent');
+});
+
+it.each([
+  ['invalid_record', 'an invalid agency', {agency: INVALID}],
+  ['invalid_record', 'a missing caregiver', {caregiver: MISSING}],
+  ['invalid_record', 'an invalid client', {client: INVALID}],
+  ['not_live_in_client', 'an hourly caregiver', {caregiver: createRead(createCaregiver())}],
+  ['not_live_in_client', 'a missing client', {client: MISSING}],
+  ['not_live_in_client', 'an hourly client', {client: createClientRead({liveInCaregiverIds: []})}],
+  ['not_live_in_client', 'another agency', {client: createClientRead({agencyId: 'agency-2'})}],
+  ['day_mismatch', 'the UTC day', {day: '2027-01-12'}],
+  ['day_mismatch', 'a clock that is 11 minutes fast', {serverTime: '2027-01-11T23:47-05:00'}],
+  ['duplicate_signoff', 'a day that is already signed', {hasAcceptedSignoff: true}],
+])('gives %s for %s', (expectedReason, _title, input) => {
+  expect(getResult(input)).toBe(expectedReason);
+});

@@ -1,0 +1,249 @@
+import {randomUUID} from 'node:crypto';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import {getOutcome, OWNERS, setUpRulesEnvironment} from '../support/rulesEnvironment';
+import {
+  buildCaregiverDocument,
+  buildClientDocument,
+  buildClockEventDocument,
+  buildSignoffDocument,
+  buildVisitDocument,
+  getRelativeTime,
+} from '../support/serverDocuments';
+
+const {connect, connectAs, saveDocument} = setUpRulesEnvironment();
+
+/** Each role's connection, and the caregiver whose documents it requests. */
+const ROLES = {
+  owner: () => [connectAs('owner'), OWNERS.owner],
+  coworker: () => [connectAs('coworker'), OWNERS.owner],
+  'other agency': () => [connectAs('outsider'), OWNERS.owner],
+  deactivated: () => [connectAs('deactivated'), OWNERS.deactivated],
+  unsubscribed: () => [connectAs('unsubscribed'), OWNERS.unsubscribed],
+  'no caregiver record': () => [connectAs('deleted'), {...OWNERS.owner, caregiverId: 'deleted'}],
+  'no claim': () => [connect('uid-owner'), OWNERS.owner],
+  'stale claim': () => [connect('uid-previous', {caregiverId: 'owner'}), OWNERS.owner],
+  'signed out': () => [connect(null), OWNERS.owner],
+};
+
+async function listAllowedRoles(sendRequest) {
+  const roles = Object.keys(ROLES);
+  const outcomes = await Promise.all(roles.map(role => getOutcome(sendRequest(...ROLES[role]()))));
+  return roles.filter((_, index) => outcomes[index] === 'allowed');
+}
+
+function getOwnDocument(firestore, name, owner) {
+  return doc(firestore, name, name === 'agencies' ? owner.agencyId : owner.caregiverId);
+}
+
+function listDocuments(firestore, name, filters) {
+  return getDocs(query(collection(firestore, name), ...filters.map(filter => where(...filter))));
+}
+
+const CONSOLE_COLLECTIONS = ['agencies', 'caregivers', 'clients', 'authorizations', 'visits'];
+const UPLOAD_COLLECTIONS = ['clockEvents', 'liveInSignoffs'];
+const ALL_COLLECTIONS = [...CONSOLE_COLLECTIONS, ...UPLOAD_COLLECTIONS, 'loginAttempts'];
+
+describe('get', () => {
+  it.each([
+    ['agencies', ['owner', 'coworker', 'deactivated', 'unsubscribed']],
+    ['caregivers', ['owner', 'deactivated', 'unsubscribed']],
+    ['clients', ['owner']],
+    ['authorizations', ['owner']],
+    ['visits', ['owner']],
+    ['clockEvents', ['owner']],
+    ['liveInSignoffs', ['owner']],
+    ['loginAttempts', []],
+  ])('of a document of %s is allowed to %j', async (name, expectedRoles) => {
+    const roles = await listAllowedRoles((firestore, owner) =>
+      getDoc(getOwnDocument(firestore, name, owner)),
+    );
+
+    expect(roles).toEqual(expectedRoles);
+  });
+
+  it.each(UPLOAD_COLLECTIONS)('of a missing document of %s needs only access', async name => {
+    const roles = await listAllowedRoles(firestore => getDoc(doc(firestore, name, 'missing')));
+
+    expect(roles).toEqual(['owner', 'coworker', 'other agency']);
+  });
+
+  it.each([
+    ['clients', buildClientDocument],
+    ['visits', buildVisitDocument],
+    ['clockEvents', buildClockEventDocument],
+    ['liveInSignoffs', buildSignoffDocument],
+  ])("of another agency's %s is denied though it names the caregiver", async (name, build) => {
+    await saveDocument(`${name}/foreign`, build(OWNERS.owner, {agencyId: 'other-agency'}));
+
+    expect(await getOutcome(getDoc(doc(connectAs('owner'), name, 'foreign')))).toBe('denied');
+  });
+
+  it.each(['assignedCaregiverIds', 'liveInCaregiverIds'])(
+    'of a client that has only %s is allowed',
+    async field => {
+      await saveDocument(`clients/${field}`, {agencyId: 'agency', [field]: ['owner']});
+
+      expect(await getOutcome(getDoc(doc(connectAs('owner'), 'clients', field)))).toBe('allowed');
+    },
+  );
+
+  it('is denied on the next request after deactivation', async () => {
+    const owner = {...OWNERS.owner, caregiverId: 'leaving'};
+    const visit = doc(connectAs('leaving'), 'visits/leaving');
+    await saveDocument('visits/leaving', buildVisitDocument(owner));
+    await saveDocument('caregivers/leaving', buildCaregiverDocument(owner));
+    await getDoc(visit);
+
+    await saveDocument('caregivers/leaving', buildCaregiverDocument(owner, {active: false}));
+
+    expect(await getOutcome(getDoc(visit))).toBe('denied');
+  });
+});
+
+describe('list', () => {
+  const [startTime, endTime] = [getRelativeTime(-1000), getRelativeTime(1000)];
+
+  it.each([
+    ['open visits', 'visits', [['state', '==', 'in_progress']]],
+    [
+      'scheduled visits',
+      'visits',
+      [
+        ['scheduledStart', '>=', startTime],
+        ['scheduledStart', '<', endTime],
+      ],
+    ],
+    [
+      'manual visits',
+      'visits',
+      [
+        ['source', '==', 'manual'],
+        ['clockInSummary.deviceTime', '>=', startTime],
+        ['clockInSummary.deviceTime', '<', endTime],
+      ],
+    ],
+    [
+      'rejected events',
+      'clockEvents',
+      [
+        ['syncState', '==', 'rejected'],
+        ['deviceTime', '>=', startTime],
+        ['deviceTime', '<', endTime],
+      ],
+    ],
+    ['recent sign-offs', 'liveInSignoffs', [['day', '>=', '2027-01-03']]],
+  ])('of %s is allowed to the owner only', async (_title, name, filters) => {
+    const roles = await listAllowedRoles((firestore, owner) =>
+      listDocuments(firestore, name, [
+        ['agencyId', '==', owner.agencyId],
+        ['caregiverId', '==', owner.caregiverId],
+        ...filters,
+      ]),
+    );
+
+    expect(roles).toEqual(['owner']);
+  });
+
+  it.each(['assignedCaregiverIds', 'liveInCaregiverIds'])(
+    'of clients by %s is allowed to the owner only',
+    async field => {
+      const roles = await listAllowedRoles((firestore, owner) =>
+        listDocuments(firestore, 'clients', [
+          ['agencyId', '==', owner.agencyId],
+          [field, 'array-contains', owner.caregiverId],
+        ]),
+      );
+
+      expect(roles).toEqual(['owner']);
+    },
+  );
+
+  it("of a client's authorizations is allowed to the owner only", async () => {
+    const roles = await listAllowedRoles((firestore, owner) =>
+      listDocuments(firestore, 'authorizations', [['clientId', '==', owner.caregiverId]]),
+    );
+
+    expect(roles).toEqual(['owner']);
+  });
+
+  it.each(ALL_COLLECTIONS)("of all the agency's %s is denied to everyone", async name => {
+    const roles = await listAllowedRoles((firestore, owner) =>
+      listDocuments(firestore, name, [['agencyId', '==', owner.agencyId]]),
+    );
+
+    expect(roles).toEqual([]);
+  });
+});
+
+describe('create', () => {
+  it.each([
+    ['clockEvents', buildClockEventDocument],
+    ['liveInSignoffs', buildSignoffDocument],
+  ])('in %s is allowed to the owner only', async (name, build) => {
+    const roles = await listAllowedRoles((firestore, owner) =>
+      setDoc(doc(firestore, name, randomUUID()), build(owner)),
+    );
+
+    expect(roles).toEqual(['owner']);
+  });
+
+  it.each([...CONSOLE_COLLECTIONS, 'loginAttempts', 'unknown'])(
+    'in %s is denied to everyone',
+    async name => {
+      const roles = await listAllowedRoles((firestore, owner) =>
+        setDoc(doc(firestore, name, randomUUID()), buildVisitDocument(owner)),
+      );
+
+      expect(roles).toEqual([]);
+    },
+  );
+});
+
+describe('update', () => {
+  it.each([
+    ['agencies', {subscriptionActive: true}],
+    ['caregivers', {active: true}],
+    ['caregivers', {isLiveIn: false}],
+    ['clients', {lat: 1}],
+    ['authorizations', {validTo: '3000-01-01'}],
+    ['visits', {evvStatus: 'verified'}],
+    ['clockEvents', {syncState: 'sent'}],
+    ['liveInSignoffs', {syncState: 'sent'}],
+    ['loginAttempts', {attemptTimes: []}],
+  ])('in %s with %j is denied to everyone', async (name, changes) => {
+    const roles = await listAllowedRoles((firestore, owner) =>
+      updateDoc(getOwnDocument(firestore, name, owner), changes),
+    );
+
+    expect(roles).toEqual([]);
+  });
+
+  it.each([
+    ['clockEvents', buildClockEventDocument],
+    ['liveInSignoffs', buildSignoffDocument],
+  ])('in %s by a resend is denied', async (name, build) => {
+    const resend = setDoc(doc(connectAs('owner'), name, 'owner'), build(OWNERS.owner));
+
+    expect(await getOutcome(resend)).toBe('denied');
+  });
+});
+
+describe('delete', () => {
+  it.each(ALL_COLLECTIONS)('in %s is denied to everyone', async name => {
+    const roles = await listAllowedRoles((firestore, owner) =>
+      deleteDoc(getOwnDocument(firestore, name, owner)),
+    );
+
+    expect(roles).toEqual([]);
+  });
+});
