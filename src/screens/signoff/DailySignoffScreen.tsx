@@ -4,47 +4,65 @@ import {ScrollView, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import {buildSignoffCards} from '../../../domain/signoffCard';
 import {contentStyles} from '../../components/contentStyles';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyState, LoadFailedState} from '../../components/EmptyState';
+import {ListSkeleton} from '../../components/ListSkeleton';
 import {TabScreen} from '../../components/TabScreen';
+import {useRefresh} from '../../components/useRefresh';
 import {useTabScrollProps} from '../../components/useTabScrollProps';
 import {useAgencyDay} from '../../hooks/useCurrentTime';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useQueueEntries, useRecords} from '../../hooks/useSession';
+import {useQueueEntries, useRecords, useSyncStatus} from '../../hooks/useSession';
 import {SignoffClientCard} from './SignoffClientCard';
 import {SignoffSheet} from './SignoffSheet';
 
 export function DailySignoffScreen(): ReactElement {
   const {t} = useTranslation();
   const {formatLongDay} = useFormatters();
-  const scrollProps = useTabScrollProps();
+  const {isRefreshing, refreshRecords} = useRefresh();
+  const scrollProps = useTabScrollProps(isRefreshing, refreshRecords);
+  const isLoaded = useRecords(records => records.updatedAt !== null);
+  const hasFailed = useSyncStatus(status => status.hasFailed);
   const today = useAgencyDay();
   const entries = useQueueEntries();
-  const records = useRecords(
+  const signoffRecords = useRecords(
     useShallow(({caregiver, clients, signoffs}) => ({caregiver, clients, signoffs})),
   );
   const cards = useMemo(
-    () => buildSignoffCards(records, entries, today),
-    [records, entries, today],
+    () => buildSignoffCards(signoffRecords, entries, today),
+    [signoffRecords, entries, today],
   );
   const [confirmingClientId, setConfirmingClientId] = useState<string | null>(null);
   const confirmingCard = cards.find(card => card.client.id === confirmingClientId);
 
+  function renderContent(): ReactElement {
+    if (!isLoaded) {
+      return hasFailed ? (
+        <LoadFailedState isRetrying={isRefreshing} onRetry={refreshRecords} />
+      ) : (
+        <ListSkeleton />
+      );
+    }
+    if (cards.length === 0) {
+      return (
+        <EmptyState icon="home" title={t('signoff.empty.title')} body={t('signoff.empty.body')} />
+      );
+    }
+    return (
+      <View style={contentStyles.stack}>
+        {cards.map(card => (
+          <SignoffClientCard
+            key={card.client.id}
+            card={card}
+            onSignOff={() => setConfirmingClientId(card.client.id)}
+          />
+        ))}
+      </View>
+    );
+  }
+
   return (
     <TabScreen title={t('signoff.title')} subtitle={formatLongDay(today)}>
-      <ScrollView {...scrollProps}>
-        <View style={contentStyles.stack}>
-          {cards.map(card => (
-            <SignoffClientCard
-              key={card.client.id}
-              card={card}
-              onSignOff={() => setConfirmingClientId(card.client.id)}
-            />
-          ))}
-        </View>
-        {cards.length === 0 && (
-          <EmptyState icon="home" title={t('signoff.empty.title')} body={t('signoff.empty.body')} />
-        )}
-      </ScrollView>
+      <ScrollView {...scrollProps}>{renderContent()}</ScrollView>
       {confirmingCard && (
         <SignoffSheet
           client={confirmingCard.client}
