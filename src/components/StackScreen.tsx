@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../theme';
 import {ActionBar} from './ActionBar';
 import {AppText} from './AppText';
+import {Divider} from './Card';
 import {contentStyles} from './contentStyles';
 import {HEADER_MAX_FONT_SCALE, HeaderBar} from './HeaderBar';
 import {IconButton} from './IconButton';
@@ -39,7 +40,12 @@ export function StackScreen({title, footer, children}: StackScreenProps): ReactE
         >
           {children}
         </ScrollView>
-        {footer ? <ActionBar>{footer}</ActionBar> : null}
+        {footer ? (
+          <>
+            <Divider />
+            <ActionBar>{footer}</ActionBar>
+          </>
+        ) : null}
       </KeyboardAvoidingView>
     </SkyBackdrop>
   );

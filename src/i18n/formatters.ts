@@ -38,11 +38,14 @@ export interface Formatters {
   getHour(time: number): number;
 }
 
+/** A no-break space (U+00A0) keeps each number on the line of its unit. */
 function formatDistance(meters: number): string {
   const feet = Math.round(meters / METERS_PER_FOOT);
-  const imperial = feet < MAX_FEET ? `${feet} ft` : `${(meters / METERS_PER_MILE).toFixed(1)} mi`;
+  const imperial =
+    feet < MAX_FEET ? `${feet}\u00A0ft` : `${(meters / METERS_PER_MILE).toFixed(1)}\u00A0mi`;
   const wholeMeters = Math.round(meters);
-  const metric = wholeMeters < 1000 ? `${wholeMeters} m` : `${(meters / 1000).toFixed(1)} km`;
+  const metric =
+    wholeMeters < 1000 ? `${wholeMeters}\u00A0m` : `${(meters / 1000).toFixed(1)}\u00A0km`;
   return `${imperial} (${metric})`;
 }
 

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Icon, type IconName} from '../components/Icon';
 import {Touchable} from '../components/Touchable';
+import {VerticalGradient} from '../components/VerticalGradient';
 import {radius, sizes, spacing, useTheme} from '../theme';
 import type {TabParamList} from './types';
 
@@ -17,6 +18,19 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 /** Four labels must fit side by side. On iOS a long press shows the label at full size. */
 const LABEL_MAX_FONT_SCALE = 1.2;
 
+/** Fades the list out behind the bar, so that no fragment of a row shows below it. */
+function BottomFade(): ReactElement {
+  const color = useTheme().illustration.nearHill;
+  return (
+    <VerticalGradient
+      stops={[
+        {offset: 0, color, opacity: 0},
+        {offset: 0.55, color},
+      ]}
+    />
+  );
+}
+
 export function FloatingTabBar({
   state,
   descriptors,
@@ -25,10 +39,14 @@ export function FloatingTabBar({
 }: BottomTabBarProps): ReactElement {
   const {colors, tones, shadows} = useTheme();
   return (
-    <View style={[styles.overlay, {bottom: insets.bottom + spacing.sm}]}>
+    <View style={[styles.overlay, {paddingBottom: insets.bottom + spacing.sm}]}>
+      <BottomFade />
       <View
         role="tablist"
-        style={[styles.bar, {backgroundColor: colors.card, boxShadow: shadows.floating}]}
+        style={[
+          styles.bar,
+          {backgroundColor: colors.card, borderColor: colors.divider, boxShadow: shadows.floating},
+        ]}
       >
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -65,8 +83,10 @@ export function FloatingTabBar({
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.gutter,
     alignItems: 'center',
   },
   bar: {
@@ -74,7 +94,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     minHeight: sizes.tabBar,
-    padding: 5,
+    padding: spacing.xs,
+    borderWidth: 1,
     borderRadius: radius.pill,
   },
   tab: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radius.pill},

@@ -38,7 +38,10 @@ export function VisitSummaryCard({
       <Avatar name={visit?.clientName} tone={status.tone} />
       <View style={contentStyles.fill}>
         <AppText variant="title">{clientName}</AppText>
-        {summary !== undefined && <AppText variant="strong">{summary}</AppText>}
+        <View style={styles.summary}>
+          {summary !== undefined && <AppText variant="strong">{summary}</AppText>}
+          {onPress && <Icon name="chevron-right" />}
+        </View>
       </View>
     </>
   );
@@ -58,9 +61,6 @@ export function VisitSummaryCard({
           style={contentStyles.row}
         >
           {identity}
-          <View style={styles.chevron}>
-            <Icon name="chevron-right" />
-          </View>
         </Touchable>
       ) : (
         <View style={contentStyles.row}>{identity}</View>
@@ -73,5 +73,10 @@ export function VisitSummaryCard({
 const styles = StyleSheet.create({
   header: {marginTop: -spacing.lg, marginRight: -spacing.lg},
   overline: {paddingTop: spacing.xs},
-  chevron: {marginHorizontal: -spacing.sm},
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -spacing.sm,
+  },
 });

@@ -4,11 +4,10 @@ import {ScrollView, View} from 'react-native';
 import {getDayStartTime} from '../../../domain/calendar';
 import {calculatePayrollWeek, getPayrollWeekStart} from '../../../domain/payroll';
 import {contentStyles} from '../../components/contentStyles';
-import {LoadFailedState} from '../../components/EmptyState';
 import {HistoryNotices} from '../../components/HistoryNotices';
 import {ListSkeleton} from '../../components/ListSkeleton';
+import {LoadFailedState} from '../../components/LoadFailedState';
 import {TabScreen} from '../../components/TabScreen';
-import {useRefresh} from '../../components/useRefresh';
 import {useTabScrollProps} from '../../components/useTabScrollProps';
 import {useAgencyDay} from '../../hooks/useCurrentTime';
 import {useHistoryLoadState} from '../../hooks/useHistoryLoadState';
@@ -24,8 +23,7 @@ export function HoursScreen(): ReactElement {
   const agency = useRecords(records => records.agency);
   const today = useAgencyDay();
   const lastUpdated = useLastUpdated();
-  const {isRefreshing, refreshRecords} = useRefresh();
-  const scrollProps = useTabScrollProps(isRefreshing, refreshRecords);
+  const scrollProps = useTabScrollProps();
   const visits = useAllVisits();
   const loadState = useHistoryLoadState(visits);
   const week = useMemo(() => {
@@ -42,15 +40,11 @@ export function HoursScreen(): ReactElement {
       return <ListSkeleton />;
     }
     if (loadState === 'failed' && !visits?.some(visit => visit.state === 'completed')) {
-      return <LoadFailedState isRetrying={isRefreshing} onRetry={refreshRecords} />;
+      return <LoadFailedState />;
     }
     return (
       <>
-        <HistoryNotices
-          isIncomplete={loadState === 'failed'}
-          isRetrying={isRefreshing}
-          onRetry={refreshRecords}
-        />
+        <HistoryNotices isIncomplete={loadState === 'failed'} />
         <View style={contentStyles.stack}>
           <WeekSummaryCard week={week} weeksBack={weeksBack} onChangeWeeksBack={setWeeksBack} />
           <DailyHoursCard week={week} today={today} />

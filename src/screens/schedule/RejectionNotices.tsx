@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {getAgencyDay} from '../../../domain/calendar';
 import {listSignoffNotices} from '../../../domain/rejections';
 import type {VisitView} from '../../../domain/visitView';
 import {Button} from '../../components/Button';
+import {CallAgencyButton} from '../../components/CallAgencyButton';
 import {Notice} from '../../components/Notice';
-import {CallOwnAgencyButton} from '../../components/RecordNotices';
 import {useSaveFailureToast} from '../../components/useSaveFailureToast';
 import {STATUS_STYLES} from '../../components/visit/visitStatus';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -13,6 +14,7 @@ import {useQueueEntries, useRecords, useSession} from '../../hooks/useSession';
 import {useRejectedVisits} from '../../hooks/useVisits';
 import {describeRejection, describeRejectionNextStep} from '../../i18n/outcomeText';
 import {formatClockTimes} from '../../i18n/visitText';
+import {spacing} from '../../theme';
 
 interface RejectionNoticeProps {
   title: string;
@@ -23,6 +25,7 @@ interface RejectionNoticeProps {
 function RejectionNotice({title, body, entryIds}: RejectionNoticeProps): ReactElement {
   const {t} = useTranslation();
   const {queue} = useSession();
+  const phoneNumber = useRecords(records => records.agency.phoneNumber);
   const showSaveFailure = useSaveFailureToast();
   return (
     <Notice
@@ -30,14 +33,20 @@ function RejectionNotice({title, body, entryIds}: RejectionNoticeProps): ReactEl
       title={title}
       body={body}
       actions={
-        <>
-          <CallOwnAgencyButton />
-          <Button
-            variant="secondary"
-            label={t('common.dismiss')}
-            onPress={() => queue.dismissNotices(entryIds).catch(showSaveFailure)}
-          />
-        </>
+        <View style={styles.actions}>
+          {phoneNumber ? (
+            <View style={styles.action}>
+              <CallAgencyButton phoneNumber={phoneNumber} />
+            </View>
+          ) : null}
+          <View style={styles.action}>
+            <Button
+              variant="secondary"
+              label={t('common.dismiss')}
+              onPress={() => queue.dismissNotices(entryIds).catch(showSaveFailure)}
+            />
+          </View>
+        </View>
       }
     />
   );
@@ -87,3 +96,8 @@ export function RejectionNotices({visits}: {visits: VisitView[]}): ReactElement 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  action: {flexGrow: 1, flexShrink: 1},
+});

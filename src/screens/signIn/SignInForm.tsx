@@ -2,13 +2,14 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {credentialsSchema, type Credentials} from '../../../domain/login';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {TextField} from '../../components/TextField';
 import {useRuntime} from '../../hooks/useRuntime';
+import {spacing} from '../../theme';
 import {ForgotPasswordSheet} from './ForgotPasswordSheet';
 import {describeCredentialError, LoginField} from './LoginField';
 
@@ -32,8 +33,7 @@ export function SignInForm({notice}: {notice: ReactNode}): ReactElement {
   });
 
   return (
-    <Card>
-      {!isSubmitting && notice}
+    <Card style={styles.card}>
       <LoginField
         ref={login.ref}
         value={login.value}
@@ -63,6 +63,7 @@ export function SignInForm({notice}: {notice: ReactNode}): ReactElement {
           />
         }
       />
+      {!isSubmitting && notice}
       <Button label={t('signIn.submit')} isLoading={isSubmitting} onPress={submitForm} />
       <Button variant="text" label={t('signIn.reset.title')} onPress={() => setIsResetOpen(true)} />
       {isResetOpen && (
@@ -71,3 +72,7 @@ export function SignInForm({notice}: {notice: ReactNode}): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {paddingBottom: spacing.sm},
+});

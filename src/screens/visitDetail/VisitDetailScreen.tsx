@@ -54,9 +54,8 @@ export function VisitDetailScreen({
   const blockingVisit = clockType === 'in' ? findOpenVisit(currentVisits) : null;
   const footer = blockingVisit ? (
     <Button
-      variant="secondary"
       icon="arrow-forward"
-      label={t('visit.goToOpenVisit')}
+      label={t('clock.goToOpenVisit')}
       onPress={() => navigation.replace('VisitDetail', {visitId: blockingVisit.id})}
     />
   ) : (
@@ -71,9 +70,9 @@ export function VisitDetailScreen({
           tone="warning"
           icon="timer"
           title={t('common.clockOutFirst', {
-            client: blockingVisit.clientName ?? t('common.otherClient'),
+            client: blockingVisit.clientName ?? t('clock.otherVisit'),
           })}
-          body={t('visit.oneOpenVisit')}
+          body={t('clock.oneOpenVisit')}
         />
       )}
       <ClientCard visit={visit} />

@@ -25,8 +25,6 @@ export const visit = {
   missedBody: 'If you gave this care, tell your agency the times you worked.',
   cancelledTitle: 'Your agency cancelled this visit',
   cancelledBody: 'You do not need to go.',
-  goToOpenVisit: 'Go to the open visit',
-  oneOpenVisit: 'You can be clocked in to only one visit at a time.',
   notFoundTitle: 'This visit is no longer on your schedule',
   notFoundBody: 'Your agency changed or removed it. Times that you saved are in History.',
   clockedInAt: 'Clocked in at {{time}}',

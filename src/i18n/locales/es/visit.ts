@@ -25,8 +25,6 @@ export const visit = {
   missedBody: 'Si sí la hizo, dígale a su agencia qué horas trabajó.',
   cancelledTitle: 'Su agencia canceló esta visita',
   cancelledBody: 'No tiene que ir.',
-  goToOpenVisit: 'Ir a la visita en curso',
-  oneOpenVisit: 'Solo puede tener una visita en curso a la vez.',
   notFoundTitle: 'Esta visita ya no está en su agenda',
   notFoundBody: 'Su agencia la cambió o la quitó. Las horas que guardó están en Historial.',
   clockedInAt: 'Entrada: {{time}}',
