@@ -35,7 +35,7 @@ beforeAll(async () => {
 });
 afterAll(() => Promise.all([closeAgencyConsole(), deleteApp(clients.auth.app)]));
 
-async function upload(collection, data) {
+async function uploadDocument(collection, data) {
   const reference = adminFirestore.collection(collection).doc(randomUUID());
   await reference.create(data);
   return reference;
@@ -63,14 +63,16 @@ it('processClockEvent verifies a visit', async () => {
   const {id: visitId} = await createVisit({caregiver, client}, {scheduledStart});
   const clockOut = {visitId, type: 'out', deviceTime: getRelativeTime(0)};
 
-  await upload('clockEvents', buildClockEventDocument(owner, {visitId}));
-  await waitForResult(await upload('clockEvents', buildClockEventDocument(owner, clockOut)));
+  await uploadDocument('clockEvents', buildClockEventDocument(owner, {visitId}));
+  await waitForResult(
+    await uploadDocument('clockEvents', buildClockEventDocument(owner, clockOut)),
+  );
 
   expect(await getVisit(visitId)).toMatchObject({evvStatus: 'verified', durationMinutes: 120});
 });
 
 it('processLiveInSignoff accepts a sign-off', async () => {
-  const signoff = await upload('liveInSignoffs', buildSignoffDocument(owner));
+  const signoff = await uploadDocument('liveInSignoffs', buildSignoffDocument(owner));
 
   expect(await waitForResult(signoff)).toBe('sent');
 });

@@ -20,19 +20,22 @@ import {
   getRelativeTime,
 } from '../support/serverDocuments';
 
-const {connect, connectAs, saveDocument} = setUpRulesEnvironment();
+const {connectUser, connectCaregiver, saveDocument} = setUpRulesEnvironment();
 
 /** Each role's connection, and the caregiver whose documents it requests. */
 const ROLES = {
-  owner: () => [connectAs('owner'), OWNERS.owner],
-  coworker: () => [connectAs('coworker'), OWNERS.owner],
-  'other agency': () => [connectAs('outsider'), OWNERS.owner],
-  deactivated: () => [connectAs('deactivated'), OWNERS.deactivated],
-  unsubscribed: () => [connectAs('unsubscribed'), OWNERS.unsubscribed],
-  'no caregiver record': () => [connectAs('deleted'), {...OWNERS.owner, caregiverId: 'deleted'}],
-  'no claim': () => [connect('uid-owner'), OWNERS.owner],
-  'stale claim': () => [connect('uid-previous', {caregiverId: 'owner'}), OWNERS.owner],
-  'signed out': () => [connect(null), OWNERS.owner],
+  owner: () => [connectCaregiver('owner'), OWNERS.owner],
+  coworker: () => [connectCaregiver('coworker'), OWNERS.owner],
+  'other agency': () => [connectCaregiver('outsider'), OWNERS.owner],
+  deactivated: () => [connectCaregiver('deactivated'), OWNERS.deactivated],
+  unsubscribed: () => [connectCaregiver('unsubscribed'), OWNERS.unsubscribed],
+  'no caregiver record': () => [
+    connectCaregiver('deleted'),
+    {...OWNERS.owner, caregiverId: 'deleted'},
+  ],
+  'no claim': () => [connectUser('uid-owner'), OWNERS.owner],
+  'stale claim': () => [connectUser('uid-previous', {caregiverId: 'owner'}), OWNERS.owner],
+  'signed out': () => [connectUser(null), OWNERS.owner],
 };
 
 async function listAllowedRoles(sendRequest) {
@@ -85,7 +88,9 @@ describe('get', () => {
   ])("of another agency's %s is denied though it names the caregiver", async (name, build) => {
     await saveDocument(`${name}/foreign`, build(OWNERS.owner, {agencyId: 'other-agency'}));
 
-    expect(await getOutcome(getDoc(doc(connectAs('owner'), name, 'foreign')))).toBe('denied');
+    expect(await getOutcome(getDoc(doc(connectCaregiver('owner'), name, 'foreign')))).toBe(
+      'denied',
+    );
   });
 
   it.each(['assignedCaregiverIds', 'liveInCaregiverIds'])(
@@ -93,13 +98,15 @@ describe('get', () => {
     async field => {
       await saveDocument(`clients/${field}`, {agencyId: 'agency', [field]: ['owner']});
 
-      expect(await getOutcome(getDoc(doc(connectAs('owner'), 'clients', field)))).toBe('allowed');
+      expect(await getOutcome(getDoc(doc(connectCaregiver('owner'), 'clients', field)))).toBe(
+        'allowed',
+      );
     },
   );
 
   it('is denied on the next request after deactivation', async () => {
     const owner = {...OWNERS.owner, caregiverId: 'leaving'};
-    const visit = doc(connectAs('leaving'), 'visits/leaving');
+    const visit = doc(connectCaregiver('leaving'), 'visits/leaving');
     await saveDocument('visits/leaving', buildVisitDocument(owner));
     await saveDocument('caregivers/leaving', buildCaregiverDocument(owner));
     await getDoc(visit);
@@ -232,7 +239,7 @@ describe('update', () => {
     ['clockEvents', buildClockEventDocument],
     ['liveInSignoffs', buildSignoffDocument],
   ])('in %s by a resend is denied', async (name, build) => {
-    const resend = setDoc(doc(connectAs('owner'), name, 'owner'), build(OWNERS.owner));
+    const resend = setDoc(doc(connectCaregiver('owner'), name, 'owner'), build(OWNERS.owner));
 
     expect(await getOutcome(resend)).toBe('denied');
   });

@@ -15,7 +15,7 @@ import {
 import {getOutcome, OWNERS, setUpRulesEnvironment} from '../support/rulesEnvironment';
 import {buildClockEventDocument, buildSignoffDocument} from '../support/serverDocuments';
 
-const {connectAs} = setUpRulesEnvironment();
+const {connectCaregiver} = setUpRulesEnvironment();
 
 const INVALID_IDS = [
   '',
@@ -102,28 +102,30 @@ const UPLOADS = [
   },
 ];
 
-function upload(name, data, id = randomUUID()) {
-  return getOutcome(setDoc(doc(connectAs('owner'), name, id), data));
+function uploadDocument(name, data, id = randomUUID()) {
+  return getOutcome(setDoc(doc(connectCaregiver('owner'), name, id), data));
 }
 
 describe.each(UPLOADS)('a new document of $name', ({name, build, validFields, invalidFields}) => {
   it.each(validFields)('is allowed with %p', async fields => {
-    expect(await upload(name, build(OWNERS.owner, fields))).toBe('allowed');
+    expect(await uploadDocument(name, build(OWNERS.owner, fields))).toBe('allowed');
   });
 
   it.each(invalidFields)('is denied with %p', async fields => {
-    expect(await upload(name, build(OWNERS.owner, fields))).toBe('denied');
+    expect(await uploadDocument(name, build(OWNERS.owner, fields))).toBe('denied');
   });
 
   it.each(Object.keys(build(OWNERS.owner)))('is denied without %s', async field => {
     const data = build(OWNERS.owner);
     delete data[field];
 
-    expect(await upload(name, data)).toBe('denied');
+    expect(await uploadDocument(name, data)).toBe('denied');
   });
 
   it('is denied with an id over the length limit', async () => {
-    expect(await upload(name, build(OWNERS.owner), 'x'.repeat(MAX_ID_LENGTH + 1))).toBe('denied');
+    expect(await uploadDocument(name, build(OWNERS.owner), 'x'.repeat(MAX_ID_LENGTH + 1))).toBe(
+      'denied',
+    );
   });
 });
 
@@ -132,5 +134,5 @@ it.each(['x', 'ñ', '護', '😀', '\n'])('allows a note of the maximum length i
 
   const event = buildClockEventDocument(OWNERS.owner, {exceptionNote});
 
-  expect(await upload('clockEvents', event)).toBe('allowed');
+  expect(await uploadDocument('clockEvents', event)).toBe('allowed');
 });

@@ -64,7 +64,7 @@ export function setUpRulesEnvironment() {
   }
 
   /** `uid` is null for a signed-out user. */
-  function connect(uid, claims = {}) {
+  function connectUser(uid, claims = {}) {
     const key = JSON.stringify([uid, claims]);
     if (!connections.has(key)) {
       const context =
@@ -91,8 +91,8 @@ export function setUpRulesEnvironment() {
   afterAll(() => environment.cleanup());
 
   return {
-    connect,
-    connectAs: caregiverId => connect(`uid-${caregiverId}`, {caregiverId}),
+    connectUser,
+    connectCaregiver: caregiverId => connectUser(`uid-${caregiverId}`, {caregiverId}),
     saveDocument: (path, data) => saveDocuments([[path, data]]),
   };
 }
