@@ -17,6 +17,8 @@ interface DayListProps<Item> {
   header: ReactElement;
   /** The loading, failed or empty state, which fills the space below the rows. */
   footer: ReactElement | null;
+  isRefreshing: boolean;
+  onRefresh: () => void;
 }
 
 /** A tab's virtualised list, grouped by day. SectionList identifies an item by its `key` or `id`. */
@@ -26,9 +28,11 @@ export function DayList<Item extends {key: string} | {id: string}>({
   renderItem,
   header,
   footer,
+  isRefreshing,
+  onRefresh,
 }: DayListProps<Item>): ReactElement {
   const {formatRelativeDay} = useFormatters();
-  const scrollProps = useTabScrollProps();
+  const scrollProps = useTabScrollProps(isRefreshing, onRefresh);
   const listRef = useRef<SectionList<Item, DaySection<Item>>>(null);
   useScrollToTop(listRef);
   return (

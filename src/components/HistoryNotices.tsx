@@ -3,12 +3,22 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useRecords} from '../hooks/useSession';
 import {spacing} from '../theme';
-import {RetryButton} from './LoadFailedState';
+import {Button} from './Button';
 import {Notice} from './Notice';
 import {InvalidRecordsNotice} from './RecordNotices';
 
+interface HistoryNoticesProps {
+  isIncomplete: boolean;
+  isRetrying: boolean;
+  onRetry: () => void;
+}
+
 /** Says when History and Hours may lack a visit, so that a total is never silently short. */
-export function HistoryNotices({isIncomplete}: {isIncomplete: boolean}): ReactElement | null {
+export function HistoryNotices({
+  isIncomplete,
+  isRetrying,
+  onRetry,
+}: HistoryNoticesProps): ReactElement | null {
   const {t} = useTranslation();
   const invalidCount = useRecords(
     records => new Set([...records.invalidRecordIds, ...records.invalidHistoryIds]).size,
@@ -24,7 +34,15 @@ export function HistoryNotices({isIncomplete}: {isIncomplete: boolean}): ReactEl
           icon="cloud-off"
           title={t('sync.incompleteTitle')}
           body={t('sync.incompleteBody')}
-          actions={<RetryButton variant="secondary" />}
+          actions={
+            <Button
+              variant="secondary"
+              icon="refresh"
+              label={t('common.tryAgain')}
+              isLoading={isRetrying}
+              onPress={onRetry}
+            />
+          }
         />
       )}
       <InvalidRecordsNotice count={invalidCount} />

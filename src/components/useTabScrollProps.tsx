@@ -2,18 +2,16 @@ import {RefreshControl, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing, useTheme} from '../theme';
 import {contentStyles} from './contentStyles';
-import {useRefresh} from './useRefresh';
 
 /**
  * Returns the props of a tab's list or ScrollView: pull to refresh, and padding that clears the
  * floating tab bar. Children space themselves, for example in a View with `contentStyles.stack`.
  */
-export function useTabScrollProps(): Pick<
-  ScrollViewProps,
-  'contentContainerStyle' | 'refreshControl'
-> {
+export function useTabScrollProps(
+  isRefreshing: boolean,
+  onRefresh: () => void,
+): Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl'> {
   const {colors} = useTheme();
-  const {isRefreshing, refreshRecords} = useRefresh();
   const insets = useSafeAreaInsets();
   const paddingBottom = insets.bottom + sizes.tabBar + spacing.xxl;
   return {
@@ -21,7 +19,7 @@ export function useTabScrollProps(): Pick<
     refreshControl: (
       <RefreshControl
         refreshing={isRefreshing}
-        onRefresh={refreshRecords}
+        onRefresh={onRefresh}
         tintColor={colors.secondaryText}
         colors={[colors.primary]}
         progressBackgroundColor={colors.card}

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {getDayStartTime} from '../../../domain/calendar';
 import {buildHistory, HISTORY_DAY_COUNT, type HistoryRow} from '../../../domain/history';
 import {DayList} from '../../components/DayList';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyState, LoadFailedState} from '../../components/EmptyState';
 import {HistoryNotices} from '../../components/HistoryNotices';
 import {ListSkeleton} from '../../components/ListSkeleton';
-import {LoadFailedState} from '../../components/LoadFailedState';
 import {TabScreen} from '../../components/TabScreen';
+import {useRefresh} from '../../components/useRefresh';
 import {useAgencyDay} from '../../hooks/useCurrentTime';
 import {useHistoryLoadState} from '../../hooks/useHistoryLoadState';
 import {useLastUpdated} from '../../hooks/useLastUpdated';
@@ -24,6 +24,7 @@ export function HistoryScreen(): ReactElement {
   const timezone = useRecords(records => records.agency.timezone);
   const today = useAgencyDay();
   const lastUpdated = useLastUpdated();
+  const {isRefreshing, refreshRecords} = useRefresh();
   const visits = useAllVisits();
   const rejectedVisits = useRejectedVisits(visits);
   const loadState = useHistoryLoadState(visits);
@@ -43,7 +44,7 @@ export function HistoryScreen(): ReactElement {
       return null;
     }
     if (loadState === 'failed') {
-      return <LoadFailedState />;
+      return <LoadFailedState isRetrying={isRefreshing} onRetry={refreshRecords} />;
     }
     return (
       <EmptyState
@@ -60,7 +61,15 @@ export function HistoryScreen(): ReactElement {
         sections={sections}
         today={today}
         renderItem={renderRow}
-        header={<HistoryNotices isIncomplete={loadState === 'failed' && sections.length > 0} />}
+        isRefreshing={isRefreshing}
+        onRefresh={refreshRecords}
+        header={
+          <HistoryNotices
+            isIncomplete={loadState === 'failed' && sections.length > 0}
+            isRetrying={isRefreshing}
+            onRetry={refreshRecords}
+          />
+        }
         footer={renderFooter()}
       />
     </TabScreen>

@@ -4,10 +4,11 @@ import {ScrollView, View} from 'react-native';
 import {getDayStartTime} from '../../../domain/calendar';
 import {calculatePayrollWeek, getPayrollWeekStart} from '../../../domain/payroll';
 import {contentStyles} from '../../components/contentStyles';
+import {LoadFailedState} from '../../components/EmptyState';
 import {HistoryNotices} from '../../components/HistoryNotices';
 import {ListSkeleton} from '../../components/ListSkeleton';
-import {LoadFailedState} from '../../components/LoadFailedState';
 import {TabScreen} from '../../components/TabScreen';
+import {useRefresh} from '../../components/useRefresh';
 import {useTabScrollProps} from '../../components/useTabScrollProps';
 import {useAgencyDay} from '../../hooks/useCurrentTime';
 import {useHistoryLoadState} from '../../hooks/useHistoryLoadState';
@@ -23,7 +24,8 @@ export function HoursScreen(): ReactElement {
   const agency = useRecords(records => records.agency);
   const today = useAgencyDay();
   const lastUpdated = useLastUpdated();
-  const scrollProps = useTabScrollProps();
+  const {isRefreshing, refreshRecords} = useRefresh();
+  const scrollProps = useTabScrollProps(isRefreshing, refreshRecords);
   const visits = useAllVisits();
   const loadState = useHistoryLoadState(visits);
   const week = useMemo(() => {
@@ -40,11 +42,15 @@ export function HoursScreen(): ReactElement {
       return <ListSkeleton />;
     }
     if (loadState === 'failed' && !visits?.some(visit => visit.state === 'completed')) {
-      return <LoadFailedState />;
+      return <LoadFailedState isRetrying={isRefreshing} onRetry={refreshRecords} />;
     }
     return (
       <>
-        <HistoryNotices isIncomplete={loadState === 'failed'} />
+        <HistoryNotices
+          isIncomplete={loadState === 'failed'}
+          isRetrying={isRefreshing}
+          onRetry={refreshRecords}
+        />
         <View style={contentStyles.stack}>
           <WeekSummaryCard week={week} weeksBack={weeksBack} onChangeWeeksBack={setWeeksBack} />
           <DailyHoursCard week={week} today={today} />

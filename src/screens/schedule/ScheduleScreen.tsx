@@ -8,11 +8,11 @@ import {buildSchedule} from '../../../domain/schedule';
 import type {VisitView} from '../../../domain/visitView';
 import {Button} from '../../components/Button';
 import {DayList} from '../../components/DayList';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyState, LoadFailedState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
-import {LoadFailedState} from '../../components/LoadFailedState';
 import {InvalidRecordsNotice, UnreadableRecordsNotice} from '../../components/RecordNotices';
 import {TabScreen} from '../../components/TabScreen';
+import {useRefresh} from '../../components/useRefresh';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLastUpdated} from '../../hooks/useLastUpdated';
@@ -45,6 +45,7 @@ export function ScheduleScreen(): ReactElement {
   const invalidCount = useRecords(records => records.invalidRecordIds.length);
   const isLoaded = useRecords(records => records.updatedAt !== null);
   const hasFailed = useSyncStatus(status => status.hasFailed);
+  const {isRefreshing, refreshRecords} = useRefresh();
   const lastUpdated = useLastUpdated();
   const currentTime = useCurrentTime();
   const visits = useCurrentVisits();
@@ -52,7 +53,11 @@ export function ScheduleScreen(): ReactElement {
 
   function renderFooter(): ReactElement | null {
     if (!isLoaded) {
-      return hasFailed ? <LoadFailedState /> : <ListSkeleton />;
+      return hasFailed ? (
+        <LoadFailedState isRetrying={isRefreshing} onRetry={refreshRecords} />
+      ) : (
+        <ListSkeleton />
+      );
     }
     if (pinnedVisit !== null || sections.length > 0) {
       return null;
@@ -72,6 +77,8 @@ export function ScheduleScreen(): ReactElement {
         sections={sections}
         today={getAgencyDay(currentTime, agency.timezone)}
         renderItem={renderVisit}
+        isRefreshing={isRefreshing}
+        onRefresh={refreshRecords}
         header={
           <View style={styles.header}>
             <PendingBanner />
