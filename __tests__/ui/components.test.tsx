@@ -11,6 +11,7 @@ import {ModalSheet} from '../../src/components/Sheet';
 import {TextField} from '../../src/components/TextField';
 import {ToastProvider, useToast} from '../../src/components/Toast';
 import {createI18n} from '../../src/i18n';
+import {ErrorBoundary} from '../../src/screens/launch/ErrorBoundary';
 
 function renderComponent(element) {
   render(
@@ -145,6 +146,45 @@ describe('a toast', () => {
     act(() => jest.runOnlyPendingTimers());
 
     expect(screen.queryByText('Saved')).toBeNull();
+  });
+});
+
+describe('ErrorBoundary', () => {
+  let isFailing;
+  let errorSpy;
+
+  function UnreliableScreen() {
+    if (isFailing) {
+      throw new Error('Render failed');
+    }
+    return <Button label="Clock In" onPress={jest.fn()} />;
+  }
+
+  beforeEach(() => {
+    // React reports every caught render error on the console.
+    errorSpy = jest.spyOn(console, 'error').mockImplementation();
+    isFailing = true;
+    renderComponent(
+      <ErrorBoundary>
+        <UnreliableScreen />
+      </ErrorBoundary>,
+    );
+  });
+
+  afterEach(() => errorSpy.mockRestore());
+
+  it('says that saved events are safe', () => {
+    expect(
+      screen.getByText('Your saved clock-ins and clock-outs are safe on this phone.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('renders the screen again on Try again', async () => {
+    isFailing = false;
+
+    await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+
+    expect(screen.getByRole('button', {name: 'Clock In'})).toBeOnTheScreen();
   });
 });
 

@@ -3,7 +3,7 @@ import {StyleSheet, Text, type TextProps} from 'react-native';
 import {typography, useTheme, type TextVariant, type Tone} from '../theme';
 
 /** Large styles scale less than body text, as the system's do, so that a word fits on a line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {display: 1.4, title: 1.6};
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {display: 1.2, title: 1.6};
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

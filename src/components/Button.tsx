@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useLargeText} from '../hooks/useLargeText';
 import {radius, sizes, spacing, useTheme} from '../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -29,6 +30,7 @@ export function Button({
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
   const {colors, tones} = useTheme();
+  const isLargeText = useLargeText();
   const outlined = [styles.outlined, {backgroundColor: colors.card, borderColor: colors.divider}];
   const {color, style} = {
     primary: {color: colors.onPrimary, style: [styles.primary, {backgroundColor: colors.primary}]},
@@ -45,7 +47,7 @@ export function Button({
       style={[styles.button, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={color} />}
+      {!isLoading && !isLargeText && icon && <Icon name={icon} size={20} color={color} />}
       <AppText variant={variant === 'primary' ? 'heading' : 'strong'} isCentered style={{color}}>
         {label}
       </AppText>

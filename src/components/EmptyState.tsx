@@ -33,7 +33,7 @@ export function EmptyState({
       <AppText tone="neutral" isCentered>
         {body}
       </AppText>
-      {actions}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   );
 }
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  actions: {marginTop: spacing.sm},
   circle: {
     width: 96,
     height: 96,

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Visit} from '../../../domain/records';
+import {useLargeText} from '../../hooks/useLargeText';
 import {getClientName} from '../../i18n/visitText';
 import {spacing, useTheme} from '../../theme';
 import {AppText} from '../AppText';
@@ -24,6 +25,7 @@ interface VisitRowProps {
 export function VisitRow({visit, status, summary, detail, onPress}: VisitRowProps): ReactElement {
   const {t} = useTranslation();
   const {tones} = useTheme();
+  const isLargeText = useLargeText();
   const clientName = getClientName(t, visit);
   return (
     <Touchable
@@ -33,7 +35,7 @@ export function VisitRow({visit, status, summary, detail, onPress}: VisitRowProp
     >
       <Card style={styles.card}>
         <View style={[styles.stripe, {backgroundColor: tones[status.tone].text}]} />
-        <Avatar name={visit?.clientName} tone={status.tone} />
+        {!isLargeText && <Avatar name={visit?.clientName} tone={status.tone} />}
         <View style={styles.text}>
           <CornerBadgeRow status={status}>
             <AppText variant="heading">{clientName}</AppText>

@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Visit} from '../../../domain/records';
+import {useLargeText} from '../../hooks/useLargeText';
 import {getClientName} from '../../i18n/visitText';
 import {spacing} from '../../theme';
 import {AppText} from '../AppText';
@@ -32,10 +33,11 @@ export function VisitSummaryCard({
   children,
 }: PropsWithChildren<VisitSummaryCardProps>): ReactElement {
   const {t} = useTranslation();
+  const isLargeText = useLargeText();
   const clientName = getClientName(t, visit);
   const identity = (
     <>
-      <Avatar name={visit?.clientName} tone={status.tone} />
+      {!isLargeText && <Avatar name={visit?.clientName} tone={status.tone} />}
       <View style={contentStyles.fill}>
         <AppText variant="title">{clientName}</AppText>
         <View style={styles.summary}>

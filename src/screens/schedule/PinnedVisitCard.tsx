@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {MINUTE_MS} from '../../../domain/calendar';
+import {getAgencyDay, MINUTE_MS} from '../../../domain/calendar';
 import {getNextClockType} from '../../../domain/clockAttempt';
 import type {VisitView} from '../../../domain/visitView';
 import {AppText} from '../../components/AppText';
@@ -13,6 +13,7 @@ import {getVisitStatus} from '../../components/visit/visitStatus';
 import {VisitSummaryCard} from '../../components/visit/VisitSummaryCard';
 import {VisitTimer} from '../../components/visit/VisitTimer';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useRecords} from '../../hooks/useSession';
 import {formatScheduledTimes, getServiceName} from '../../i18n/visitText';
 
 interface PinnedVisitCardProps {
@@ -24,14 +25,19 @@ export function PinnedVisitCard({visit, currentTime}: PinnedVisitCardProps): Rea
   const {t} = useTranslation();
   const formatters = useFormatters();
   const navigation = useNavigation();
+  const timezone = useRecords(records => records.agency.timezone);
   const clockType = getNextClockType(visit);
+
+  function describeClockIn(clockInTime: number): string {
+    const isToday = getAgencyDay(clockInTime, timezone) === getAgencyDay(currentTime, timezone);
+    const time = formatters.formatDayAndTime(clockInTime, currentTime);
+    return t(isToday ? 'visit.clockedInAt' : 'visit.clockedInOn', {time});
+  }
 
   function getOverline(): string {
     if (clockType === 'out') {
       return visit.clockInSummary
-        ? t('visit.clockedInAt', {
-            time: formatters.formatDayAndTime(visit.clockInSummary.deviceTime, currentTime),
-          })
+        ? describeClockIn(visit.clockInSummary.deviceTime)
         : t('schedule.currentVisit');
     }
     const minutesUntilStart = Math.ceil(

@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {ModalSheet} from '../../components/Sheet';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useRuntime} from '../../hooks/useRuntime';
 import {usePendingCount} from '../../hooks/useSession';
 import {useCurrentVisits} from '../../hooks/useVisits';
@@ -18,6 +19,8 @@ export function SignOutButton(): ReactElement {
   const count = usePendingCount();
   const openVisit = findOpenVisit(useCurrentVisits());
   const [step, setStep] = useState<'closed' | 'warning' | 'confirmation'>('closed');
+  // The sheet stays mounted between the steps, so the screen reader's focus does not move.
+  useAnnouncement(step === 'confirmation' ? t('settings.confirmationTitle') : undefined);
   const needsWarning = count > 0 || openVisit !== null;
   const closeSheet = (): void => setStep('closed');
   const stayButton = <Button label={t('settings.staySignedIn')} onPress={closeSheet} />;

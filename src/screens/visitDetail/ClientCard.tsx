@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getNextClockType} from '../../../domain/clockAttempt';
 import type {VisitView} from '../../../domain/visitView';
 import {MapTile} from '../../assets/MapTile';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {contentStyles} from '../../components/contentStyles';
+import {Notice} from '../../components/Notice';
+import {CallOwnAgencyButton} from '../../components/RecordNotices';
 import {StatusBadge} from '../../components/StatusBadge';
 import {getStatus} from '../../components/visit/visitStatus';
 import {getClientName} from '../../i18n/visitText';
@@ -33,6 +36,15 @@ export function ClientCard({visit}: {visit: VisitView}): ReactElement {
           </AppText>
         )}
       </View>
+      {visit.client === null && getNextClockType(visit) && (
+        <Notice
+          tone="info"
+          icon="info"
+          title={t(visit.clientName ? 'common.clientUnavailable' : 'visit.addressUnavailableTitle')}
+          body={t('visit.addressUnavailableBody')}
+          actions={<CallOwnAgencyButton />}
+        />
+      )}
     </Card>
   );
 }

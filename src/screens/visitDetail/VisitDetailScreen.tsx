@@ -6,7 +6,6 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
-import {CallOwnAgencyButton} from '../../components/RecordNotices';
 import {StackScreen} from '../../components/StackScreen';
 import {ClockButton} from '../../components/visit/ClockButton';
 import {ClockEventsCard} from '../../components/visit/ClockEventsCard';
@@ -76,15 +75,6 @@ export function VisitDetailScreen({
         />
       )}
       <ClientCard visit={visit} />
-      {visit.client === null && clockType && (
-        <Notice
-          tone="info"
-          icon="info"
-          title={t(visit.clientName ? 'common.clientUnavailable' : 'visit.addressUnavailableTitle')}
-          body={t('visit.addressUnavailableBody')}
-          actions={<CallOwnAgencyButton />}
-        />
-      )}
       <VisitStateSection visit={visit} />
       <VisitFactsCard visit={visit} />
       <CareNotesCard visit={visit} />

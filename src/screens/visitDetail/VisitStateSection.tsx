@@ -39,13 +39,15 @@ export function VisitStateSection({visit}: {visit: VisitView}): ReactElement | n
     case 'missed':
     case 'cancelled':
       return (
-        <Notice
-          {...STATUS_STYLES[visit.state]}
-          isAnnounced={false}
-          title={t(`visit.${visit.state}Title`)}
-          body={t(`visit.${visit.state}Body`)}
-          actions={<CallOwnAgencyButton />}
-        />
+        <Card>
+          <Notice
+            {...STATUS_STYLES[visit.state]}
+            isAnnounced={false}
+            title={t(`visit.${visit.state}Title`)}
+            body={t(`visit.${visit.state}Body`)}
+          />
+          <CallOwnAgencyButton />
+        </Card>
       );
   }
 }

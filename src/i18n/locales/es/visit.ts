@@ -20,7 +20,8 @@ export const visit = {
   noCareNotes: 'Su agencia no dejó notas para esta visita.',
   mapLabel: 'Dibujo de un mapa con un marcador en la casa',
   addressUnavailableTitle: 'La dirección no está disponible',
-  addressUnavailableBody: 'Aún puede marcar entrada y salida. Su agencia puede darle la dirección.',
+  addressUnavailableBody:
+    'Esto no le impide marcar entrada o salida. Su agencia puede darle la dirección.',
   missedTitle: 'Esta visita aparece como no realizada',
   missedBody: 'Si sí la hizo, dígale a su agencia qué horas trabajó.',
   cancelledTitle: 'Su agencia canceló esta visita',
@@ -28,6 +29,7 @@ export const visit = {
   notFoundTitle: 'Esta visita ya no está en su agenda',
   notFoundBody: 'Su agencia la cambió o la quitó. Las horas que guardó están en Historial.',
   clockedInAt: 'Entrada: {{time}}',
+  clockedInOn: 'Entrada: {{time}}',
   clockedOutAt: 'Salida: {{time}}',
   endsIn: 'Termina en {{duration}}',
   overdueTitle: 'Ya pasó la hora de terminar',
