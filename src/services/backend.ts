@@ -2,7 +2,14 @@ import type {CollectionName} from '../../domain/firebaseContract';
 import type {Unsubscribe} from './device/types';
 
 export type BackendErrorCode =
-  'denied' | 'unreachable' | 'wrong_login' | 'user_disabled' | 'too_many_attempts' | 'unexpected';
+  | 'denied'
+  | 'invalid_request'
+  | 'invalid_token'
+  | 'unreachable'
+  | 'wrong_login'
+  | 'user_disabled'
+  | 'too_many_attempts'
+  | 'unexpected';
 
 export class BackendError extends Error {
   constructor(

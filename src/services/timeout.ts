@@ -14,6 +14,9 @@ export function applyTimeout<Result>(
     const timer = setTimeout(abandonRequest, REQUEST_TIMEOUT_MS);
     signal?.addEventListener('abort', abandonRequest);
     request.finally(stopWaiting).then(resolve, reject);
+    if (signal?.aborted) {
+      abandonRequest();
+    }
 
     function stopWaiting(): void {
       clearTimeout(timer);

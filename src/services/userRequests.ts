@@ -1,4 +1,4 @@
-import {BackendError, type Backend, type UserRequests} from './backend';
+import {BackendError, hasErrorCode, type Backend, type UserRequests} from './backend';
 import {applyTimeout} from './timeout';
 
 /**
@@ -20,7 +20,16 @@ export function createUserRequests(
   async function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
     await applyTimeout(backend.waitForAuth(), signal);
     assertCurrentUser();
-    return applyTimeout(request(), signal).finally(assertCurrentUser);
+    try {
+      return await applyTimeout(request(), signal).finally(assertCurrentUser);
+    } catch (error) {
+      // Auth times a token's expiry by the phone's clock, and Firestore lite never renews a refused
+      // one. After the clock is set back, every retry would carry the same expired token.
+      if (hasErrorCode(error, 'invalid_token')) {
+        await applyTimeout(backend.getCaregiverIdClaim({forceRefresh: true}), signal);
+      }
+      throw error;
+    }
   }
 
   return {

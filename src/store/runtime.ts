@@ -16,7 +16,7 @@ export interface Runtime {
   preferences: PreferenceStore;
   /** Restores the stores and subscribes to what triggers a sync. Call again after `storage_error`. */
   start(): Promise<void>;
-  /** Ends all timers and requests for good. The session stays stored. */
+  /** Ends all timers and requests. The session stays stored for the next `start`. */
   stop(): Promise<void>;
   setForeground(isForeground: boolean): void;
   requestPasswordReset(login: string): Promise<PasswordResetResult>;
@@ -34,7 +34,10 @@ export function createRuntime(device: DeviceServices, backend: Backend): Runtime
 
   function setForeground(isForeground: boolean): void {
     if (isForeground && refreshInterval === null) {
-      refreshInterval = setInterval(() => requestSync(['recent']), FOREGROUND_REFRESH_INTERVAL_MS);
+      refreshInterval = setInterval(
+        () => sessions.getSession()?.scheduleRefresh(['recent']),
+        FOREGROUND_REFRESH_INTERVAL_MS,
+      );
       requestSync(['recent']);
     } else if (!isForeground && refreshInterval !== null) {
       clearInterval(refreshInterval);

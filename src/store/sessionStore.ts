@@ -64,6 +64,11 @@ export function createSessionStore(device: DeviceServices, backend: Backend): Se
     backend.signOut().catch(error => logError('Auth sign-out failed', error));
   }
 
+  /** A failure blocks nothing: the next start or sign-in clears the caches again. */
+  function discardCaches(): Promise<void> {
+    return clearCaches(storage).catch(error => logError('Cannot clear caches', error));
+  }
+
   async function startSession(account: Account): Promise<void> {
     const session: UserSession = await openUserSession(account, {
       backend,
@@ -88,15 +93,18 @@ export function createSessionStore(device: DeviceServices, backend: Backend): Se
     await session.close();
     const {agency, caregiver} = session.records.getCurrentRecords();
     signOutOfAuth();
+    // Storage comes first, so that a restart cannot reopen a session that was shown as ended.
+    await Promise.all([
+      saveAccount(storage, {...session.account, agency, caregiver, endReason}).catch(error =>
+        logError(`Cannot store the end of the session: endReason=${endReason}`, error),
+      ),
+      discardCaches(),
+    ]);
     showSignIn(
       endReason === 'signed_out'
         ? null
         : createSignInProblem(endReason, agency, session.queue.getEntries()),
     );
-    await Promise.all([
-      saveAccount(storage, {...session.account, agency, caregiver, endReason}),
-      clearCaches(storage),
-    ]);
   }
 
   async function restoreAccount(): Promise<void> {
@@ -109,11 +117,14 @@ export function createSessionStore(device: DeviceServices, backend: Backend): Se
     const account = result.value;
     if (account.endReason === null) {
       await startSession(account);
-    } else if (account.endReason === 'signed_out') {
-      showSignIn(null);
-    } else {
-      showSignIn(await loadSignInProblem(account.endReason, account, storage));
+      return;
     }
+    await discardCaches();
+    showSignIn(
+      account.endReason === 'signed_out'
+        ? null
+        : await loadSignInProblem(account.endReason, account, storage),
+    );
   }
 
   /** Auth refuses a disabled user before the profile can be read, so the stored one serves. */
@@ -189,7 +200,11 @@ export function createSessionStore(device: DeviceServices, backend: Backend): Se
 
     signOut: () => enqueueTransition(() => endSession(getSession(), 'signed_out')),
 
-    closeSession: () => enqueueTransition(async () => getSession()?.close()),
+    closeSession: () =>
+      enqueueTransition(async () => {
+        await getSession()?.close();
+        state.setState({status: 'loading'}, true);
+      }),
 
     reconcileWithAuth: () =>
       enqueueTransition(async () => {

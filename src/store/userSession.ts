@@ -19,6 +19,7 @@ export interface UserSession extends Omit<EventRecorder, 'waitUntilIdle'> {
   queue: QueueStore;
   syncStatus: StoreApi<SyncStatus>;
   requestSync: SyncLoop['requestSync'];
+  scheduleRefresh: SyncLoop['scheduleRefresh'];
   /** Reads the past visits from storage, and refreshes them if that copy is stale. */
   loadHistory(): Promise<void>;
   /** Abandons the requests at once, and resolves when the last storage write has ended. */
@@ -65,6 +66,7 @@ export async function openUserSession(
     queue,
     syncStatus,
     requestSync: syncLoop.requestSync,
+    scheduleRefresh: syncLoop.scheduleRefresh,
     recordClockEvent: recorder.recordClockEvent,
     recordSignoff: recorder.recordSignoff,
 

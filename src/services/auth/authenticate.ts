@@ -29,6 +29,8 @@ const REQUEST_FAILURES: Record<BackendErrorCode, RequestFailure> = {
   unreachable: 'no_network',
   too_many_attempts: 'too_many_attempts',
   denied: 'unexpected',
+  invalid_request: 'unexpected',
+  invalid_token: 'unexpected',
   unexpected: 'unexpected',
 };
 

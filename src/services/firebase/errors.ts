@@ -4,6 +4,10 @@ import {BackendError, type BackendErrorCode} from '../backend';
 const ERROR_CODES: Record<string, BackendErrorCode> = {
   // Firestore's codes have no prefix. It reports a failed fetch or an HTML reply as `unknown`.
   'permission-denied': 'denied',
+  // The lite build derives the code from the HTTP status, so every 400 is `failed-precondition`.
+  'failed-precondition': 'invalid_request',
+  'invalid-argument': 'invalid_request',
+  unauthenticated: 'invalid_token',
   unknown: 'unreachable',
   unavailable: 'unreachable',
   'deadline-exceeded': 'unreachable',
@@ -26,15 +30,29 @@ const ERROR_CODES: Record<string, BackendErrorCode> = {
   'functions/deadline-exceeded': 'unreachable',
 };
 
+/**
+ * For a reply that no function wrote, such as a firewall's HTML page, the SDK derives the code
+ * from the HTTP status and starts the message with it. Such a 403 says nothing about the user.
+ */
+function isForeignCallableReply({code, message}: FirebaseError): boolean {
+  return `functions/${message}`.startsWith(`${code} [`);
+}
+
+function translateError(error: unknown): BackendError {
+  if (!(error instanceof FirebaseError)) {
+    return new BackendError('unexpected', 'Firebase request failed: firebaseCode=none');
+  }
+  return new BackendError(
+    isForeignCallableReply(error) ? 'unreachable' : (ERROR_CODES[error.code] ?? 'unexpected'),
+    `Firebase request failed: firebaseCode=${error.code}`,
+  );
+}
+
 /** Drops the SDK's message, which can quote a request. */
 export async function translateErrors<Result>(request: () => Promise<Result>): Promise<Result> {
   try {
     return await request();
   } catch (error) {
-    const firebaseCode = error instanceof FirebaseError ? error.code : 'none';
-    throw new BackendError(
-      ERROR_CODES[firebaseCode] ?? 'unexpected',
-      `Firebase request failed: firebaseCode=${firebaseCode}`,
-    );
+    throw translateError(error);
   }
 }

@@ -15,6 +15,8 @@ export interface SyncStatus {
 export interface SyncLoop {
   /** Sends the queue and refreshes `scopes` now. Resolves when the run ends, even in failure. */
   requestSync(scopes: RefreshScope[]): Promise<void>;
+  /** Like requestSync, except that after a failure the refresh waits for the scheduled retry. */
+  scheduleRefresh(scopes: RefreshScope[]): void;
   waitUntilIdle(): Promise<void>;
 }
 
@@ -93,6 +95,13 @@ export function createSyncLoop(
     requestSync(scopes) {
       retryIndex = 0;
       return startRun(scopes);
+    },
+    scheduleRefresh(scopes) {
+      if (retryIndex === 0) {
+        startRun(scopes);
+      } else {
+        steps.requestWork(scopes);
+      }
     },
     waitUntilIdle: () => activeRun ?? Promise.resolve(),
   };

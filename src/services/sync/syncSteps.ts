@@ -11,6 +11,9 @@ export type RefreshScope = 'recent' | 'authorizations' | 'history';
 
 const LOCAL_REJECT_REASON: RejectReason = 'permission_denied';
 
+/** Android sends 5 requests at a time, so on a weak signal a larger poll would always time out. */
+const MAX_ENTRIES_PER_POLL = 20;
+
 /** Decides what to send next. The sync loop decides when. */
 export interface SyncSteps {
   /** Requests a poll for results, and a refresh of each of `scopes`. */
@@ -44,7 +47,7 @@ export function createSyncSteps(context: SyncContext): SyncSteps {
 
   async function runPoll(entries: QueueEntry[]): Promise<void> {
     const results = await collectResults(context, entries);
-    isPollDue = false;
+    isPollDue = results.length > 0 && results.every(result => result.status !== 'queued');
     pollIndex += 1;
     for (const {entry, status} of results) {
       if (status !== 'queued') {
@@ -71,6 +74,16 @@ export function createSyncSteps(context: SyncContext): SyncSteps {
     }
   }
 
+  function runRecentRefresh(): Promise<void> {
+    const {updatedAt} = context.cache.getCurrentRecords();
+    if (updatedAt !== null && updatedAt > context.clock.getTime()) {
+      // The last refresh ran with a fast clock, and may have discarded past visits as too old.
+      requestedScopes.add('history');
+    }
+    const options = {includeAuthorizations: requestedScopes.has('authorizations')};
+    return runRefresh(['recent', 'authorizations'], () => refreshRecentRecords(context, options));
+  }
+
   return {
     requestWork(scopes) {
       isPollDue = true;
@@ -84,12 +97,10 @@ export function createSyncSteps(context: SyncContext): SyncSteps {
         return () => runUpload(unsentEntry);
       }
       if (isPollDue && pendingEntries.length > 0) {
-        return () => runPoll(pendingEntries);
+        return () => runPoll(pendingEntries.slice(0, MAX_ENTRIES_PER_POLL));
       }
       if (requestedScopes.has('recent')) {
-        const options = {includeAuthorizations: requestedScopes.has('authorizations')};
-        return () =>
-          runRefresh(['recent', 'authorizations'], () => refreshRecentRecords(context, options));
+        return runRecentRefresh;
       }
       if (requestedScopes.has('history')) {
         return () => runRefresh(['history'], () => refreshHistory(context));

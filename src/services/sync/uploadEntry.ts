@@ -1,5 +1,5 @@
 import {isClockEntry, type QueueEntry} from '../../../domain/queueEntry';
-import {hasErrorCode} from '../backend';
+import {BackendError, hasErrorCode} from '../backend';
 import type {SyncContext} from './syncContext';
 
 function writeEntry({requests, clock}: SyncContext, entry: QueueEntry): Promise<void> {
@@ -16,15 +16,25 @@ function writeEntry({requests, clock}: SyncContext, entry: QueueEntry): Promise<
 
 /**
  * Resolves to whether the document is on the server. The rules deny a resend as they deny a bad
- * write, so a denial is followed by a read. If that is denied too, the account is the cause and
+ * write, so a refusal is followed by a read. If that fails too, the entry is not the cause and
  * the error propagates.
  */
-async function attemptUpload(context: SyncContext, entry: QueueEntry): Promise<boolean> {
+async function attemptUpload(
+  context: SyncContext,
+  entry: QueueEntry,
+  tokenOptions: {forceRefresh: boolean},
+): Promise<boolean> {
+  // An expired token is renewed here and not inside the write. If the app were suspended during
+  // that renewal, the write would leave with an old uploadAttemptTime and count as clock skew.
+  const claim = await context.requests.getCaregiverIdClaim(tokenOptions);
+  if (claim !== entry.record.caregiverId) {
+    throw new BackendError('denied', `The token names another caregiver: caregiverId=${claim}`);
+  }
   try {
     await writeEntry(context, entry);
     return true;
   } catch (error) {
-    if (!hasErrorCode(error, 'denied')) {
+    if (!hasErrorCode(error, 'denied') && !hasErrorCode(error, 'invalid_request')) {
       throw error;
     }
     return (await context.requests.getDocument(entry.collection, entry.record.id)) !== null;
@@ -36,9 +46,12 @@ export async function uploadEntry(
   context: SyncContext,
   entry: QueueEntry,
 ): Promise<'uploaded' | 'denied'> {
-  if (await attemptUpload(context, entry)) {
-    return 'uploaded';
+  // The rules allow neither the write nor the read-back of a former agency's document.
+  if (entry.record.agencyId !== context.caregiver.agencyId) {
+    return 'denied';
   }
-  await context.requests.getCaregiverIdClaim({forceRefresh: true});
-  return (await attemptUpload(context, entry)) ? 'uploaded' : 'denied';
+  const isUploaded =
+    (await attemptUpload(context, entry, {forceRefresh: false})) ||
+    (await attemptUpload(context, entry, {forceRefresh: true}));
+  return isUploaded ? 'uploaded' : 'denied';
 }
