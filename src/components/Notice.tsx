@@ -50,5 +50,5 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {padding: spacing.gap, gap: spacing.sm, borderRadius: radius.control},
   message: {flexDirection: 'row', gap: spacing.gap},
-  text: {flex: 1, gap: 2},
+  text: {flex: 1, gap: spacing.xs},
 });

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,11 +14,19 @@ interface SheetProps {
   onClose: () => void;
   /** Stays visible above the keyboard. Keep it to one or two buttons. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
 /** A bottom sheet that fills its parent: the content of a `transparentModal` route. */
-export function Sheet({title, subtitle, onClose, footer, children}: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  scrollRef,
+  children,
+}: SheetProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
@@ -41,6 +49,7 @@ export function Sheet({title, subtitle, onClose, footer, children}: SheetProps):
       >
         {/* The title scrolls, because large text and the keyboard leave a small phone little room. */}
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.body}

@@ -35,15 +35,16 @@ function scaleElement(element: HTMLElement, textScale: number): void {
 
 /** Approximates the phone's text size setting, which react-native-web lacks. */
 export function simulateTextScale(textScale: number): void {
-  const scaledElements = new WeakSet<HTMLElement>();
+  // React overwrites the scaled size when an element's text style changes.
+  const scaledFontSizes = new WeakMap<HTMLElement, string>();
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
-      if (!scaledElements.has(element)) {
-        scaledElements.add(element);
+      if (scaledFontSizes.get(element) !== element.style.fontSize) {
         scaleElement(element, textScale);
+        scaledFontSizes.set(element, element.style.fontSize);
       }
     }
-  }).observe(document.body, {childList: true, subtree: true});
+  }).observe(document.body, {childList: true, subtree: true, attributeFilter: ['style']});
 
   // react-native-web resets the font scale to 1 on each resize.
   function setFontScale(): void {

@@ -19,6 +19,7 @@ interface VisitSummaryCardProps {
   status: Status;
   overline: string;
   summary?: string;
+  detail?: string;
   /** Makes the client's name a link. */
   onPress?: () => void;
 }
@@ -29,6 +30,7 @@ export function VisitSummaryCard({
   status,
   overline,
   summary,
+  detail,
   onPress,
   children,
 }: PropsWithChildren<VisitSummaryCardProps>): ReactElement {
@@ -41,7 +43,10 @@ export function VisitSummaryCard({
       <View style={contentStyles.fill}>
         <AppText variant="title">{clientName}</AppText>
         <View style={styles.summary}>
-          {summary !== undefined && <AppText variant="strong">{summary}</AppText>}
+          <View style={contentStyles.fill}>
+            {summary !== undefined && <AppText variant="strong">{summary}</AppText>}
+            {detail !== undefined && <AppText tone="neutral">{detail}</AppText>}
+          </View>
           {onPress && <Icon name="chevron-right" />}
         </View>
       </View>
@@ -58,7 +63,7 @@ export function VisitSummaryCard({
       </View>
       {onPress ? (
         <Touchable
-          aria-label={[clientName, summary, status.label].join(', ')}
+          aria-label={[clientName, summary, detail, status.label].join(', ')}
           onPress={onPress}
           style={contentStyles.row}
         >
@@ -78,7 +83,6 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     marginRight: -spacing.sm,
   },
 });

@@ -53,7 +53,8 @@ export function PinnedVisitCard({visit, currentTime}: PinnedVisitCardProps): Rea
       visit={visit}
       status={getVisitStatus(t, visit)}
       overline={getOverline()}
-      summary={`${formatScheduledTimes(t, formatters, visit)} · ${getServiceName(visit)}`}
+      summary={formatScheduledTimes(t, formatters, visit)}
+      detail={getServiceName(visit)}
       onPress={() => navigation.navigate('VisitDetail', {visitId: visit.id})}
     >
       {clockType === 'out' && <VisitTimer visit={visit} />}

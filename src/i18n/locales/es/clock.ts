@@ -97,7 +97,7 @@ export const clock = {
   oneOpenVisit: 'Solo puede tener una visita abierta a la vez.',
   goToOpenVisit: 'Ir a esa visita',
   blocked: {
-    visit_not_found: 'Esta visita ya no está en su horario',
+    visit_not_found: 'Esta visita ya no está en su agenda',
     visit_cancelled: 'Su agencia canceló esta visita',
     visit_changed: 'Esta visita cambió',
     unscheduled_not_allowed: 'Su agencia desactivó las visitas no programadas',

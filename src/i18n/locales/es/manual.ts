@@ -1,6 +1,6 @@
 export const manual = {
   title: 'Visita no programada',
-  introduction: 'Empiece una visita que no está en su horario.',
+  introduction: 'Empiece una visita que no está en su agenda.',
   client: 'Cliente',
   chooseClient: 'Elija un cliente',
   clientRequired: 'Elija un cliente.',
@@ -17,6 +17,6 @@ export const manual = {
   },
   turnedOff: {
     title: 'Las visitas no programadas están desactivadas',
-    body: 'Su agencia no las permite por ahora. Pida que pongan esta visita en su horario.',
+    body: 'Su agencia no las permite por ahora. Pida que pongan esta visita en su agenda.',
   },
 };
