@@ -37,13 +37,16 @@ function checkDurability(scenario, {entries}, caregiverId) {
   expect({lostTaps}).toEqual({lostTaps: []});
 }
 
-/** A displayed visit never falls back to its state before a confirmed event. */
-function checkDisplayedVisits(scenario, view, caregiverId) {
-  const hiddenTaps = listTaps(scenario, caregiverId, 'saved').filter(({id, fields}) => {
-    const visit = view.getVisit(fields.visitId);
-    const isUnchanged = visit && !scenario.changedVisitIds.has(visit.id);
-    return isUnchanged && visit[fields.type === 'in' ? 'clockInId' : 'clockOutId'] !== id;
-  });
+/** A visit never disappears or falls back to its state before a confirmed event. */
+function checkDisplayedVisits(scenario, {records, getVisit}, caregiverId) {
+  const hasAllVisits =
+    records.historyUpdatedAt !== null && records.pastVisits !== null && !scenario.hasClockMoved;
+  const hiddenTaps = listTaps(scenario, caregiverId, 'saved')
+    .filter(({fields}) => fields.visitId && !scenario.changedVisitIds.has(fields.visitId))
+    .filter(({id, fields}) => {
+      const visit = getVisit(fields.visitId);
+      return visit ? visit[fields.type === 'in' ? 'clockInId' : 'clockOutId'] !== id : hasAllVisits;
+    });
   expect({hiddenTaps}).toEqual({hiddenTaps: []});
 }
 
