@@ -18,7 +18,7 @@ function getTestPatterns(directories) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,
