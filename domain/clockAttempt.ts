@@ -138,3 +138,12 @@ export function getClockRequirements(
     unusualDuration: type === 'out' ? findUnusualDuration(visit, time) : null,
   };
 }
+
+export function hasQuestions(requirements: ClockRequirements): boolean {
+  return (
+    requirements.needsLocationReason ||
+    requirements.needsTimeReason ||
+    requirements.offersLateClockOutReason ||
+    requirements.unusualDuration !== null
+  );
+}

@@ -65,6 +65,7 @@ export function buildSignoffCards(
   }
   return records.clients
     .filter(client => records.caregiver.isLiveIn && isLiveInCaregiver(client, records.caregiver.id))
+    .sort((first, second) => first.displayName.localeCompare(second.displayName))
     .map(client => ({
       client,
       today: getStatus(client, today),

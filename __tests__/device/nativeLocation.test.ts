@@ -13,7 +13,7 @@ const HOUR_MS = 3_600_000;
 const TIMEOUT = {status: 'failed', problem: 'timeout'};
 
 function startFix(controller = new AbortController()) {
-  return createNativeLocation().getFix(controller.signal);
+  return createNativeLocation().getFix(controller.signal, 100);
 }
 
 function emitPosition({latitude = 40.7, accuracy = 20, timestamp = Date.now(), ...rest} = {}) {
@@ -126,6 +126,15 @@ it('waits for an accurate position after a cell tower position', async () => {
   emitPosition({accuracy: 12});
 
   expect((await result).fix.accuracyM).toBe(12);
+});
+
+it('waits for a position that meets a stricter accuracy target', async () => {
+  const result = createNativeLocation().getFix(new AbortController().signal, 30);
+
+  emitPosition({accuracy: 65});
+  emitPosition({accuracy: 25});
+
+  expect((await result).fix.accuracyM).toBe(25);
 });
 
 it('resolves with the best inaccurate position after 20 seconds', async () => {

@@ -1,4 +1,5 @@
 import {createAgency, createCaregiver, createClient, createVisit} from '../../dev/agencyConsole';
+import {getTimezoneAtHour} from '../../dev/agencyConsole/timezones';
 import {createFakeClock} from '../../dev/standIns/fakeClock';
 import {createFakeDevice} from '../../dev/standIns/fakeDevice';
 import {createFixNear, DEFAULT_HOME} from '../../dev/standIns/locationFixes';
@@ -9,11 +10,8 @@ export const TUESDAY_9_AM = '2027-01-05T09:00-05:00';
 
 /** Returns the settings under which real time is about noon on the fourth day of the week. */
 function getMidweekNoonSettings() {
-  const now = new Date();
-  // The sign of an Etc/GMT zone is the opposite of its UTC offset.
-  const hoursBehindUtc = now.getUTCHours() - 12;
-  const timezone = `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
-  const weekdayIndex = getWeekdayIndex(getAgencyDay(now.getTime(), timezone));
+  const timezone = getTimezoneAtHour(12);
+  const weekdayIndex = getWeekdayIndex(getAgencyDay(Date.now(), timezone));
   return {timezone, payrollWeekStartDay: (weekdayIndex + 4) % 7};
 }
 

@@ -1,14 +1,14 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
+import {PROJECT_DIRECTORY} from '../process/paths';
 import {assertAndroidBytecodeSize, assertNoDevSources} from './bundleChecks';
 
 type PlatformName = 'android' | 'ios';
 
-const PROJECT_ROOT = path.resolve(__dirname, '../..');
-const REACT_NATIVE_CLI = path.join(PROJECT_ROOT, 'node_modules/react-native/cli.js');
+const REACT_NATIVE_CLI = path.join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js');
 const HERMESC = path.join(
-  PROJECT_ROOT,
+  PROJECT_DIRECTORY,
   'node_modules/hermes-compiler/hermesc',
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',
@@ -37,7 +37,7 @@ function bundleJavaScript(platform: PlatformName, bundlePath: string): void {
       `--sourcemap-output=${bundlePath}.map`,
       `--assets-dest=${path.dirname(bundlePath)}`,
     ],
-    {cwd: PROJECT_ROOT, env: {...process.env, ...PLACEHOLDER_SETTINGS}, stdio: 'inherit'},
+    {cwd: PROJECT_DIRECTORY, env: {...process.env, ...PLACEHOLDER_SETTINGS}, stdio: 'inherit'},
   );
 }
 
@@ -54,14 +54,14 @@ function getFileSizeKb(filePath: string): number {
 }
 
 function buildReleaseBundle(platform: PlatformName): void {
-  const outputDirectory = path.join(PROJECT_ROOT, 'build', platform);
+  const outputDirectory = path.join(PROJECT_DIRECTORY, 'build', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const bytecodePath = path.join(outputDirectory, 'index.hbc');
   mkdirSync(outputDirectory, {recursive: true});
 
   bundleJavaScript(platform, bundlePath);
   const sourceMap: {sources: string[]} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  assertNoDevSources(sourceMap.sources, PROJECT_ROOT);
+  assertNoDevSources(sourceMap.sources, PROJECT_DIRECTORY);
 
   compileBytecode(bundlePath, bytecodePath);
   const bytecodeKb = getFileSizeKb(bytecodePath);

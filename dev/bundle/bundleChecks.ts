@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-const MAX_ANDROID_BYTECODE_KB = 3_900;
+export const MAX_ANDROID_BYTECODE_KB = 3_900;
 
 /** `sources` are the absolute paths in a Metro source map. */
 export function assertNoDevSources(sources: string[], projectRoot: string): void {

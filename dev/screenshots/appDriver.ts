@@ -28,6 +28,7 @@ export interface AppDriver {
   /** Leaves each request whose URL contains `urlPart` unanswered. */
   stallRequests(urlPart: string): Promise<void>;
   stallStorage(): Promise<void>;
+  damageRecord(storageKey: string): Promise<void>;
   /** Opens the visit whose button matches `name`, captures it, and goes back. */
   captureVisitDetail(name: RegExp, stateName: string): Promise<void>;
   /** Saves light and dark, and the scrolled end of a screen that does not fit. */
@@ -104,6 +105,11 @@ export function createAppDriver(
         'window.previewControl.device.storage.setMany = () => new Promise(() => {})',
       );
     },
+    damageRecord: storageKey =>
+      page.evaluate(
+        key => window.previewControl.device.storage.setMany({[key]: '1:00'}),
+        storageKey,
+      ),
     async captureVisitDetail(name, stateName) {
       await driver.pressButton(name);
       await driver.captureState(`visit-${stateName}`);

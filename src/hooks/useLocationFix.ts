@@ -5,6 +5,7 @@ import type {LocationFix} from '../../domain/location';
 import type {LocationResult, LocationService} from '../services/device/types';
 import {logError} from '../services/logger';
 import {useRuntime} from './useRuntime';
+import {useRecords} from './useSession';
 
 const MAX_RESULT_AGE_MS = 2 * MINUTE_MS;
 
@@ -24,6 +25,7 @@ export interface LocationReading {
 async function takeFix(
   location: LocationService,
   signal: AbortSignal,
+  targetAccuracyM: number,
   onPermitted: () => void,
 ): Promise<LocationResult> {
   try {
@@ -32,7 +34,7 @@ async function takeFix(
       return {status: 'failed', problem: problem ?? 'timeout'};
     }
     onPermitted();
-    return await location.getFix(signal);
+    return await location.getFix(signal, targetAccuracyM);
   } catch (error) {
     logError('Cannot read location', error);
     return {status: 'failed', problem: 'timeout'};
@@ -42,6 +44,7 @@ async function takeFix(
 /** Takes one fix on mount, and another after each return from the background. */
 export function useLocationFix(): LocationReading {
   const {location, clock} = useRuntime().device;
+  const targetAccuracyM = useRecords(records => records.agency.minAccuracyMeters);
   const [state, setState] = useState<LocationState>({status: 'asking'});
   const [isRetaken, setIsRetaken] = useState(false);
   const abortController = useRef<AbortController | null>(null);
@@ -54,7 +57,7 @@ export function useLocationFix(): LocationReading {
     const {signal} = abortController.current;
     isAsking.current = true;
     setState({status: 'asking'});
-    const result = await takeFix(location, signal, () => {
+    const result = await takeFix(location, signal, targetAccuracyM, () => {
       isAsking.current = false;
       setState({status: 'locating'});
     });
@@ -63,7 +66,7 @@ export function useLocationFix(): LocationReading {
       resultTime.current = clock.getTime();
       setState(result);
     }
-  }, [location, clock]);
+  }, [location, clock, targetAccuracyM]);
 
   useEffect(() => {
     let wasInterrupted = false;

@@ -72,6 +72,20 @@ async function captureHistoryAndHours(app: AppDriver): Promise<void> {
   await app.captureState('hours-oldest-week');
 }
 
+async function captureIncompleteHistory(app: AppDriver): Promise<void> {
+  const parties = await createParties();
+  await createCompletedVisit(parties);
+  await app.signIn(parties.caregiver);
+  await app.selectTab(app.t('tabs.history'));
+  await app.waitForText(/Eleanor/);
+  await app.damageRecord(`cache/${parties.caregiver.id}/past/0`);
+  await app.openApp({isAirplaneModeOn: true});
+  for (const tab of ['history', 'hours'] as const) {
+    await app.selectTab(app.t(`tabs.${tab}`));
+    await app.captureState(`${tab}-incomplete`);
+  }
+}
+
 async function captureSignoff(app: AppDriver): Promise<void> {
   const {t} = app;
   const parties = await createParties({isLiveIn: true, displayName: 'Grace Okafor'});
@@ -122,11 +136,7 @@ async function captureSettings(app: AppDriver): Promise<void> {
 
   await app.openApp({isAirplaneModeOn: true});
   await app.clockPinnedVisit('in');
-  const damagedKey = `queue/${parties.caregiver.id}/damaged`;
-  await app.page.evaluate(
-    key => window.previewControl.device.storage.setMany({[key]: '1:00'}),
-    damagedKey,
-  );
+  await app.damageRecord(`queue/${parties.caregiver.id}/damaged`);
   await app.openApp({isAirplaneModeOn: true});
   await app.pressButton(t('common.settings'));
   await app.captureState('settings-pending-failed-unreadable');
@@ -136,4 +146,9 @@ async function captureSettings(app: AppDriver): Promise<void> {
   await app.captureState('settings-sign-out-confirmation');
 }
 
-export const RECORD_SCENES: Scene[] = [captureHistoryAndHours, captureSignoff, captureSettings];
+export const RECORD_SCENES: Scene[] = [
+  captureHistoryAndHours,
+  captureIncompleteHistory,
+  captureSignoff,
+  captureSettings,
+];

@@ -10,10 +10,23 @@ import {createParties, type Scene, type SceneParties} from '../sceneData';
 
 const ALLOWED_ATTEMPT_COUNT = 10;
 
+/** Keeps the launch screen up, by replacing the keychain's read before the app renders. */
+const STALL_KEYCHAIN_SCRIPT = `
+  if (location.hash === '#stall-keychain') {
+    Object.defineProperty(window, 'previewControl', {
+      set: control => (control.device.keychain.getEncryptionKey = () => new Promise(() => {})),
+    });
+  }`;
+
 async function captureLaunch(app: AppDriver): Promise<void> {
   await app.openApp({isFailingKeychain: true});
   await app.waitForText(app.t('launch.storageTitle'));
   await app.captureState('launch-storage-error');
+
+  await app.page.addInitScript(STALL_KEYCHAIN_SCRIPT);
+  await app.page.goto(`${app.page.url()}#stall-keychain`);
+  await app.page.reload();
+  await app.captureState('launch');
 
   await app.signIn((await createParties()).caregiver);
   // An invalid time makes the next render throw.

@@ -2,7 +2,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {LOCATION_TIMEOUT_MS} from '../../services/device/types';
-import {radius, spacing, useTheme} from '../../theme';
+import {spacing} from '../../theme';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {ProgressBar} from '../ProgressBar';
@@ -20,13 +20,12 @@ function TimeoutProgressBar(): ReactElement {
 
 export function LocationProgress({status}: {status: 'asking' | 'locating'}): ReactElement {
   const {t} = useTranslation();
-  const {tones} = useTheme();
   return (
     <View
       accessible
       role="progressbar"
       aria-label={t(`clock.${status}.title`)}
-      style={[styles.panel, {backgroundColor: tones.info.tint}]}
+      style={styles.panel}
     >
       <View style={styles.icon}>
         <Icon name={status === 'asking' ? 'location-on' : 'my-location'} size={40} tone="info" />
@@ -48,7 +47,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.gap,
     padding: spacing.xl,
-    borderRadius: radius.control,
   },
   icon: {alignItems: 'center'},
 });

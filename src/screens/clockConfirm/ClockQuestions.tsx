@@ -75,10 +75,13 @@ export function ClockQuestions({
             tone="warning"
             icon="schedule"
             title={t('clock.outsideWindow.title')}
-            body={t('clock.outsideWindow.body', {
-              times: formatScheduledTimes(t, formatters, visit),
-              day: formatters.formatDay(getAgencyDay(visit.scheduledStart ?? time, timezone)),
-            })}
+            body={[
+              t('clock.outsideWindow.scheduled', {
+                times: formatScheduledTimes(t, formatters, visit),
+                day: formatters.formatDay(getAgencyDay(visit.scheduledStart ?? time, timezone)),
+              }),
+              t('clock.fix.tellAgency.in'),
+            ]}
           />
           <SelectField
             label={t('clock.timeReason')}
@@ -128,6 +131,7 @@ export function ClockQuestions({
       {noteMode !== 'hidden' && (
         <TextField
           multiline
+          autoFocus={note.field.value === ''}
           label={t(`clock.note.${noteMode}`)}
           value={note.field.value}
           onChangeText={note.field.onChange}

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {
   createClockAnswersSchema,
   EMPTY_CLOCK_ANSWERS,
@@ -50,6 +51,7 @@ export function ClockSheet({
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
   const isSubmitting = useRef(false);
+  const scrollRef = useRef<ScrollView>(null);
 
   // `time` advances once a minute, and a limit can pass between that and the tap.
   const requirements = getClockRequirements(
@@ -94,6 +96,13 @@ export function ClockSheet({
   // An error outlives its question when a new fix makes the question unnecessary.
   const hasMissingAnswer =
     Object.keys(formState.errors).length > 0 && !answersSchema.safeParse(getValues()).success;
+  useEffect(() => {
+    // On a small screen the questions are below the visible area.
+    if (hasMissingAnswer) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [hasMissingAnswer]);
+
   const footer = location.isFinished ? (
     <>
       <FieldError error={hasSaveFailed ? t('clock.saveFailed') : undefined} />
@@ -114,6 +123,7 @@ export function ClockSheet({
       subtitle={`${getClientName(t, visit)} · ${formatTime(time)}`}
       onClose={navigation.goBack}
       footer={footer}
+      scrollRef={scrollRef}
     >
       <LocationPanel
         type={target.type}

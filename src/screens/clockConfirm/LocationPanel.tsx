@@ -1,7 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import type {ClockRequirements} from '../../../domain/clockAttempt';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {hasQuestions, type ClockRequirements} from '../../../domain/clockAttempt';
 import type {ClockType} from '../../../domain/clockEvent';
 import type {VisitView} from '../../../domain/visitView';
 import {AppText} from '../../components/AppText';
@@ -15,6 +15,9 @@ import {spacing} from '../../theme';
 import {FixNotice} from './FixNotice';
 import {LocationDiagram} from './LocationDiagram';
 import {LocationProblemNotice} from './LocationProblemNotice';
+
+/** In a shorter window, relative to the text size, the diagram would hide the questions. */
+const MIN_WINDOW_HEIGHT_FOR_DIAGRAM = 640;
 
 interface LocationPanelProps {
   type: ClockType;
@@ -33,16 +36,19 @@ export function LocationPanel({
 }: PropsWithChildren<LocationPanelProps>): ReactElement {
   const {t} = useTranslation();
   const geofenceMeters = useRecords(records => records.agency.geofenceMeters);
+  const {height, fontScale} = useWindowDimensions();
   const {state} = location;
   if (state.status === 'asking' || state.status === 'locating') {
     return <LocationProgress status={state.status} />;
   }
 
+  const hasRoomForDiagram =
+    height / fontScale >= MIN_WINDOW_HEIGHT_FOR_DIAGRAM || !hasQuestions(requirements);
   const canImprove = requirements.exceptionCodes.some(code => code !== 'client_location_missing');
   return (
     <>
       {location.isRetaken && <RetakenNotice />}
-      {state.status === 'located' && requirements.distanceM !== null && (
+      {hasRoomForDiagram && state.status === 'located' && requirements.distanceM !== null && (
         <LocationDiagram
           distanceM={requirements.distanceM}
           accuracyM={state.fix.accuracyM}

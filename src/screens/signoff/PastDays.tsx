@@ -7,6 +7,8 @@ import {Icon, type IconName} from '../../components/Icon';
 import {useFormatters} from '../../hooks/useFormatters';
 import {spacing, type Tone} from '../../theme';
 
+const DAYS_PER_GROUP = 3;
+
 const STATE_STYLES: Record<SignoffStatus['state'], {icon: IconName; tone: Tone}> = {
   signed: {icon: 'check-circle', tone: 'success'},
   pending: {icon: 'cloud-upload', tone: 'warning'},
@@ -14,37 +16,47 @@ const STATE_STYLES: Record<SignoffStatus['state'], {icon: IconName; tone: Tone}>
   unsigned: {icon: 'cancel', tone: 'error'},
 };
 
-export function PastDays({pastDays}: Pick<SignoffCard, 'pastDays'>): ReactElement {
+function PastDay({day, status}: SignoffCard['pastDays'][number]): ReactElement {
   const {t} = useTranslation();
   const {formatWeekday, formatLongDay} = useFormatters();
+  const {icon, tone} = STATE_STYLES[status.state];
+  const label = t(`signoff.pastDay.${status.state}`);
   return (
-    <View style={styles.days}>
-      {pastDays.map(({day, status}) => {
-        const {icon, tone} = STATE_STYLES[status.state];
-        const label = t(`signoff.pastDay.${status.state}`);
-        return (
-          <View
-            key={day}
-            accessible
-            role="img"
-            aria-label={`${formatLongDay(day)}, ${label}`}
-            style={styles.day}
-          >
-            <AppText variant="caption" tone="neutral">
-              {formatWeekday(day)}
-            </AppText>
-            <Icon name={icon} tone={tone} />
-            <AppText variant="label" tone={tone}>
-              {label}
-            </AppText>
-          </View>
-        );
-      })}
+    <View accessible role="img" aria-label={`${formatLongDay(day)}, ${label}`} style={styles.day}>
+      <AppText variant="caption" tone="neutral">
+        {formatWeekday(day)}
+      </AppText>
+      <Icon name={icon} tone={tone} />
+      <AppText variant="label" tone={tone}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** Wraps in two groups, so that a narrow card gets two even rows. */
+export function PastDays({pastDays}: Pick<SignoffCard, 'pastDays'>): ReactElement {
+  const groups = [pastDays.slice(0, DAYS_PER_GROUP), pastDays.slice(DAYS_PER_GROUP)];
+  return (
+    <View style={styles.row}>
+      {groups.map((group, index) => (
+        <View key={index} style={[styles.row, {flexGrow: group.length}]}>
+          {group.map(pastDay => (
+            <PastDay key={pastDay.day} {...pastDay} />
+          ))}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  days: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.gap},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: spacing.xs,
+    rowGap: spacing.gap,
+  },
   day: {flexGrow: 1, alignItems: 'center', gap: 2},
 });

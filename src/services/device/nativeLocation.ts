@@ -9,9 +9,6 @@ import {getLocationProblem} from './geolocationErrors';
 import {openLocationSettings, requestLocationPermission} from './locationPermission';
 import {LOCATION_TIMEOUT_MS, type LocationResult, type LocationService} from './types';
 
-/** A first position often comes from a cell tower. One less accurate than this is only a fallback. */
-const TARGET_ACCURACY_METERS = 100;
-
 /** Core Location dates a new position from its measurement, which can precede the request. */
 const MAX_IOS_POSITION_AGE_MS = 5_000;
 
@@ -46,7 +43,7 @@ function parseFix(position: GeolocationResponse): LocationFix | null {
 }
 
 /** Uses a watch because `getCurrentPosition` cannot be cancelled, and on Android never times out. */
-function watchForFix(signal: AbortSignal): Promise<LocationResult> {
+function watchForFix(signal: AbortSignal, targetAccuracyM: number): Promise<LocationResult> {
   if (signal.aborted) {
     return Promise.resolve(TIMEOUT_RESULT);
   }
@@ -68,7 +65,8 @@ function watchForFix(signal: AbortSignal): Promise<LocationResult> {
       if (fix === null || isCachedPosition(position)) {
         return;
       }
-      if (fix.accuracyM <= TARGET_ACCURACY_METERS) {
+      // A first position often comes from a cell tower, and is then only a fallback.
+      if (fix.accuracyM <= targetAccuracyM) {
         finishWatch({status: 'located', fix});
       } else if (bestFix === null || fix.accuracyM <= bestFix.accuracyM) {
         bestFix = fix;

@@ -5,17 +5,17 @@ export const LOCATION_TIMEOUT_MS = 20_000;
 export type LocationProblem = 'denied' | 'approximate_only' | 'services_off' | 'timeout';
 
 export type LocationResult =
-  | {status: 'located'; fix: LocationFix}
-  | {status: 'failed'; problem: LocationProblem};
+  {status: 'located'; fix: LocationFix} | {status: 'failed'; problem: LocationProblem};
 
 export interface LocationService {
   /** Prompts for foreground permission if necessary. Resolves to null when a fix may be taken. */
   requestPermission(): Promise<LocationProblem | null>;
   /**
-   * Takes one fresh high-accuracy fix within LOCATION_TIMEOUT_MS. Aborting `signal` releases the
-   * location provider at once and resolves with the problem `timeout`.
+   * Takes the first fresh fix that meets `targetAccuracyM`, or else the best one within
+   * LOCATION_TIMEOUT_MS. Aborting `signal` releases the location provider at once and resolves with
+   * the problem `timeout`.
    */
-  getFix(signal: AbortSignal): Promise<LocationResult>;
+  getFix(signal: AbortSignal, targetAccuracyM: number): Promise<LocationResult>;
   /** Opens the system settings page on which `problem` can be corrected. */
   openSettings(problem: LocationProblem): Promise<void>;
 }

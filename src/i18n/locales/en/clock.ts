@@ -2,8 +2,7 @@ export const clock = {
   title: {in: 'Clock in', out: 'Clock out'},
   confirm: {in: 'Confirm clock in', out: 'Confirm clock out'},
   saved: {in: 'Clocked in at {{time}}', out: 'Clocked out at {{time}}'},
-  saveFailed:
-    'Your time was not saved. Try again. If it keeps failing, free up space on this phone and tell your agency.',
+  saveFailed: 'Your time was not saved. Free up space on this phone and try again.',
   answerAbove: 'Finish the answers above first.',
   privacy: 'Doorstep never tracks you between visits.',
   asking: {
@@ -67,7 +66,7 @@ export const clock = {
   chooseReason: 'Choose a reason',
   outsideWindow: {
     title: 'This is not the scheduled time',
-    body: 'The visit is set for {{day}}, {{times}}. You can still clock in. Tell your agency why.',
+    scheduled: 'Scheduled: {{day}}, {{times}}',
   },
   duration: {
     too_short: 'This visit is under 1 minute',

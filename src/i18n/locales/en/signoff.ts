@@ -15,8 +15,7 @@ export const signoff = {
   skipLocation: 'Sign off without location',
   withLocation: {title: 'Location found', body: 'It is saved with your sign-off.'},
   withoutLocation: {title: 'No location', body: 'You can still sign off.'},
-  saveFailed:
-    'Your sign-off was not saved. Try again. If it keeps failing, free up space on this phone and tell your agency.',
+  saveFailed: 'Your sign-off was not saved. Free up space on this phone and try again.',
   empty: {
     title: 'No live-in clients',
     body: 'When your agency lists you as a client’s live-in caregiver, you sign off here once a day.',

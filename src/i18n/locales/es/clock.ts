@@ -2,8 +2,7 @@ export const clock = {
   title: {in: 'Marcar entrada', out: 'Marcar salida'},
   confirm: {in: 'Confirmar entrada', out: 'Confirmar salida'},
   saved: {in: 'Entrada marcada: {{time}}', out: 'Salida marcada: {{time}}'},
-  saveFailed:
-    'Su hora no se guardó. Intente de nuevo. Si sigue fallando, libere espacio en el teléfono y avise a su agencia.',
+  saveFailed: 'Su hora no se guardó. Libere espacio en el teléfono e intente de nuevo.',
   answerAbove: 'Primero complete las respuestas de arriba.',
   privacy: 'Doorstep nunca le sigue entre visitas.',
   asking: {
@@ -67,7 +66,7 @@ export const clock = {
   chooseReason: 'Elija un motivo',
   outsideWindow: {
     title: 'Esta no es la hora programada',
-    body: 'La visita es el {{day}}, {{times}}. Aún puede marcar la entrada. Diga a su agencia por qué.',
+    scheduled: 'Programada: {{day}}, {{times}}',
   },
   duration: {
     too_short: 'Esta visita dura menos de 1 minuto',

@@ -15,8 +15,7 @@ export const signoff = {
   skipLocation: 'Firmar sin ubicación',
   withLocation: {title: 'Ubicación encontrada', body: 'Se guarda con su firma.'},
   withoutLocation: {title: 'Sin ubicación', body: 'Aún puede firmar.'},
-  saveFailed:
-    'Su firma no se guardó. Intente de nuevo. Si sigue fallando, libere espacio en el teléfono y avise a su agencia.',
+  saveFailed: 'Su firma no se guardó. Libere espacio en el teléfono e intente de nuevo.',
   empty: {
     title: 'No vive con ningún cliente',
     body: 'Cuando su agencia indique que vive con un cliente, firmará aquí una vez al día.',
