@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {createCompletedVisit} from '../../dev/agencyConsole';
+import {buildCompletedVisit, createCompletedVisit, saveRecords} from '../../dev/agencyConsole';
 import {createFixNear, DEFAULT_HOME} from '../../dev/standIns/locationFixes';
 import {HOUR_MS} from '../../domain/calendar';
 import {disconnectNetwork, resumeApp} from '../support/appHarness';
@@ -31,6 +31,21 @@ describe('History', () => {
 
     await expectRole('heading', 'Yesterday · Mon, Jan 4');
     await expectRole('button', /^Eleanor Whitfield, 2 h 30 m, .*, Verified$/);
+  });
+
+  it('renders only the first rows of a long history', async () => {
+    const scenario = await createScenario({time: TUESDAY_9_AM});
+    const visits = Array.from({length: 200}, (_, index) =>
+      buildCompletedVisit(scenario, {clockInTime: MONDAY_9_AM - index * 6 * HOUR_MS}),
+    );
+    await saveRecords('visits', visits);
+    await launchAndSignIn(scenario);
+    await waitForSync();
+
+    await openTab('History');
+
+    await expectRole('heading', 'Sun, Jan 3');
+    expect(screen.getAllByRole('button', {name: /Verified$/}).length).toBeLessThan(20);
   });
 
   it('shows the time and the distance of both events in the detail', async () => {

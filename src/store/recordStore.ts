@@ -29,7 +29,6 @@ function createEmptyRecords({agency, caregiver}: Profile): CurrentRecords {
     invalidRecordIds: [],
     invalidHistoryIds: [],
     updatedAt: null,
-    authorizationsUpdatedAt: null,
     historyUpdatedAt: null,
   };
 }

@@ -71,7 +71,8 @@ export async function openUserSession(
     recordSignoff: recorder.recordSignoff,
 
     async loadHistory() {
-      await records.loadPastVisits();
+      // A running sync may be fetching the history already.
+      await Promise.all([records.loadPastVisits(), syncLoop.waitUntilIdle()]);
       if (isStaleCopy(records.state.getState().historyUpdatedAt, clock.getTime())) {
         await syncLoop.requestSync(['history']);
       }

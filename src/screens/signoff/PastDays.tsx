@@ -5,6 +5,7 @@ import type {SignoffCard, SignoffStatus} from '../../../domain/signoffCard';
 import {AppText} from '../../components/AppText';
 import {Icon, type IconName} from '../../components/Icon';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useLargeText} from '../../hooks/useLargeText';
 import {spacing, type Tone} from '../../theme';
 
 const DAYS_PER_GROUP = 3;
@@ -20,9 +21,15 @@ function PastDay({day, status}: SignoffCard['pastDays'][number]): ReactElement {
   const {t} = useTranslation();
   const {formatWeekday, formatLongDay} = useFormatters();
   const {icon, tone} = STATE_STYLES[status.state];
+  const isLargeText = useLargeText();
   const label = t(`signoff.pastDay.${status.state}`);
   return (
-    <View accessible role="img" aria-label={`${formatLongDay(day)}, ${label}`} style={styles.day}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatLongDay(day)}, ${label}`}
+      style={isLargeText ? styles.wideDay : styles.day}
+    >
       <AppText variant="caption" tone="neutral">
         {formatWeekday(day)}
       </AppText>
@@ -57,6 +64,13 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     columnGap: spacing.xs,
     rowGap: spacing.gap,
+  },
+  wideDay: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
   },
   day: {flexGrow: 1, alignItems: 'center', gap: 2},
 });

@@ -31,7 +31,6 @@ const currentRecordsSchema = z.object({
   invalidHistoryIds: z.array(z.string()),
   /** The time of the last refresh of each scope, or null before the first. */
   updatedAt: z.number().nullable(),
-  authorizationsUpdatedAt: z.number().nullable(),
   historyUpdatedAt: z.number().nullable(),
 });
 

@@ -1,4 +1,5 @@
-import {getRelativeDayStartTime, HOUR_MS} from '../../../domain/calendar';
+import {listAuthorizedServices} from '../../../domain/assignment';
+import {addDays, getAgencyDay, getRelativeDayStartTime, HOUR_MS} from '../../../domain/calendar';
 import {clockEventDocumentSchema, type ClockEventDocument} from '../../../domain/clockEvent';
 import {
   agencySchema,
@@ -6,6 +7,8 @@ import {
   caregiverSchema,
   clientSchema,
   visitSchema,
+  type Authorization,
+  type Client,
   type Visit,
 } from '../../../domain/records';
 import {SCHEDULE_DAY_COUNT} from '../../../domain/schedule';
@@ -80,13 +83,39 @@ function mergeRange(
   };
 }
 
+interface RefreshOptions {
+  includeAuthorizations: boolean;
+}
+
 /**
- * Refreshes what Schedule shows. Authorizations cost one query a client and rarely change, so
- * they are read only on request, for a new client, or when their copy is stale.
+ * Authorizations cost one query a client and rarely change. Unless all are requested, they are
+ * read only for a client whose cached ones allow no service tomorrow: a new client, or a renewal.
  */
+async function readAuthorizations(
+  {cache, clock}: SyncContext,
+  reader: RecordReader,
+  clients: Client[],
+  {includeAuthorizations}: RefreshOptions,
+): Promise<Authorization[]> {
+  const {agency, authorizations: cached} = cache.getCurrentRecords();
+  const tomorrow = addDays(getAgencyDay(clock.getTime(), agency.timezone), 1);
+  const clientIds = clients.map(client => client.id);
+  const cachedClientIds = includeAuthorizations
+    ? []
+    : clientIds.filter(id => listAuthorizedServices(cached, id, tomorrow).length > 0);
+  const queries = clientIds
+    .filter(id => !cachedClientIds.includes(id))
+    .map(createAuthorizationQuery);
+  return [
+    ...cached.filter(authorization => cachedClientIds.includes(authorization.clientId)),
+    ...(await reader.queryRecords(queries, authorizationSchema)),
+  ];
+}
+
+/** Refreshes what Schedule shows. */
 export async function refreshRecentRecords(
   context: SyncContext,
-  options: {includeAuthorizations: boolean},
+  options: RefreshOptions,
 ): Promise<void> {
   const {caregiver: owner, cache, clock} = context;
   const current = cache.getCurrentRecords();
@@ -106,24 +135,13 @@ export async function refreshRecentRecords(
   const formerlyOpenIds = current.currentVisits
     .filter(visit => visit.state === 'in_progress' && !fetchedVisitIds.has(visit.id))
     .map(visit => visit.id);
-  const cachedClientIds = new Set(current.clients.map(client => client.id));
-  const readsAuthorizations =
-    options.includeAuthorizations ||
-    isStaleCopy(current.authorizationsUpdatedAt, clock.getTime()) ||
-    clients.some(client => !cachedClientIds.has(client.id));
 
   const [formerlyOpenVisits, authorizations, signoffs] = await Promise.all([
     reader.readVisits(formerlyOpenIds),
-    readsAuthorizations
-      ? reader.queryRecords(
-          clients.map(client => createAuthorizationQuery(client.id)),
-          authorizationSchema,
-        )
-      : current.authorizations,
+    readAuthorizations(context, reader, clients, options),
     caregiver.isLiveIn ? reader.readRecentSignoffs() : [],
   ]);
 
-  const now = clock.getTime();
   const retentionStartTime = ranges.history.startTime;
   await cache.updateRecords(cached => {
     const merged = mergeRange(cached, recent);
@@ -141,8 +159,7 @@ export async function refreshRecentRecords(
       ),
       rejectedEvents: merged.rejectedEvents.filter(event => event.deviceTime >= retentionStartTime),
       invalidRecordIds: [...reader.invalidIds],
-      updatedAt: now,
-      authorizationsUpdatedAt: readsAuthorizations ? now : cached.authorizationsUpdatedAt,
+      updatedAt: clock.getTime(),
     };
   });
 }
