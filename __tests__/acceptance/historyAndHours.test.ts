@@ -1,5 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {buildCompletedVisit, createCompletedVisit, saveRecords} from '../../dev/agencyConsole';
+import {
+  buildCompletedVisitForParties,
+  createCompletedVisit,
+  saveRecords,
+} from '../../dev/agencyConsole';
 import {createFixNear, DEFAULT_HOME} from '../../dev/standIns/locationFixes';
 import {HOUR_MS} from '../../domain/calendar';
 import {disconnectNetwork, resumeApp} from '../support/appHarness';
@@ -36,7 +40,7 @@ describe('History', () => {
   it('renders only the first rows of a long history', async () => {
     const scenario = await createScenario({time: TUESDAY_9_AM});
     const visits = Array.from({length: 200}, (_, index) =>
-      buildCompletedVisit(scenario, {clockInTime: MONDAY_9_AM - index * 6 * HOUR_MS}),
+      buildCompletedVisitForParties(scenario, {clockInTime: MONDAY_9_AM - index * 6 * HOUR_MS}),
     );
     await saveRecords('visits', visits);
     await launchAndSignIn(scenario);

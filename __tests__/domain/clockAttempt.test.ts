@@ -1,11 +1,11 @@
 import {checkClockAvailability, getClockRequirements} from '../../domain/clockAttempt';
 import {
-  createAgency,
-  createAuthorization,
-  createClient,
-  createFix,
-  createOpenVisit,
-  createVisit,
+  buildAgency,
+  buildAuthorization,
+  buildClient,
+  buildFix,
+  buildOpenVisit,
+  buildVisit,
 } from '../support/factories';
 import {ACCOUNT_RECORDS, createViews} from '../support/visitViews';
 
@@ -22,19 +22,19 @@ function findBlocker(target, visits, records = {}) {
     .blocker;
 }
 
-function getRequirements(type, visit, time, fix = createFix()) {
+function getRequirements(type, visit, time, fix = buildFix()) {
   return getClockRequirements(
     type,
     createViews([visit])[0],
     fix,
-    createAgency(),
+    buildAgency(),
     Date.parse(`${time}-05:00`),
   );
 }
 
 describe('checkClockAvailability', () => {
   it('allows a clock-in to a scheduled visit', () => {
-    expect(findBlocker(CLOCK_IN, [createVisit()])).toBeNull();
+    expect(findBlocker(CLOCK_IN, [buildVisit()])).toBeNull();
   });
 
   it.each([
@@ -43,7 +43,7 @@ describe('checkClockAvailability', () => {
     ['in_progress', 'visit_changed'],
     ['completed', 'visit_changed'],
   ])('blocks a clock-in to a visit in state %s', (state, reason) => {
-    expect(findBlocker(CLOCK_IN, [createVisit({state})])).toEqual({reason});
+    expect(findBlocker(CLOCK_IN, [buildVisit({state})])).toEqual({reason});
   });
 
   it('blocks a clock-in to a visit that is gone', () => {
@@ -51,7 +51,7 @@ describe('checkClockAvailability', () => {
   });
 
   it('blocks a clock-in while another visit is open', () => {
-    expect(findBlocker(CLOCK_IN, [createVisit(), createOpenVisit({id: 'visit-2'})])).toMatchObject({
+    expect(findBlocker(CLOCK_IN, [buildVisit(), buildOpenVisit({id: 'visit-2'})])).toMatchObject({
       reason: 'other_visit_in_progress',
       openVisit: {id: 'visit-2'},
     });
@@ -60,15 +60,15 @@ describe('checkClockAvailability', () => {
   it('allows a manual visit on the last day of its authorization', () => {
     expect(
       findBlocker(MANUAL_CLOCK_IN, [], {
-        authorizations: [createAuthorization({validTo: '2027-01-11'})],
+        authorizations: [buildAuthorization({validTo: '2027-01-11'})],
       }),
     ).toBeNull();
   });
 
   it.each([
-    ['unscheduled_not_allowed', {agency: createAgency({allowUnscheduled: false})}],
-    ['client_not_assigned', {clients: [createClient({assignedCaregiverIds: []})]}],
-    ['authorization_invalid', {authorizations: [createAuthorization({validTo: '2027-01-10'})]}],
+    ['unscheduled_not_allowed', {agency: buildAgency({allowUnscheduled: false})}],
+    ['client_not_assigned', {clients: [buildClient({assignedCaregiverIds: []})]}],
+    ['authorization_invalid', {authorizations: [buildAuthorization({validTo: '2027-01-10'})]}],
   ])('blocks a manual visit with %s', (reason, records) => {
     expect(findBlocker(MANUAL_CLOCK_IN, [], records)).toEqual({reason});
   });
@@ -77,13 +77,13 @@ describe('checkClockAvailability', () => {
 describe('getClockRequirements', () => {
   it('requires a reason beyond the geofence', () => {
     expect(
-      getRequirements('in', createVisit(), '2027-01-11T09:00', createFix(500)).needsLocationReason,
+      getRequirements('in', buildVisit(), '2027-01-11T09:00', buildFix(500)).needsLocationReason,
     ).toBe(true);
   });
 
   it('requires no reason for an inaccurate fix inside the geofence', () => {
     expect(
-      getRequirements('in', createVisit(), '2027-01-11T09:00', createFix(40, 300))
+      getRequirements('in', buildVisit(), '2027-01-11T09:00', buildFix(40, 300))
         .needsLocationReason,
     ).toBe(false);
   });
@@ -92,7 +92,7 @@ describe('getClockRequirements', () => {
     ['2027-01-11T08:00', false],
     ['2027-01-11T07:59', true],
   ])('case 16: a clock-in at %s for 9:00 needs a time reason: %s', (time, isExpected) => {
-    expect(getRequirements('in', createVisit(), time).needsTimeReason).toBe(isExpected);
+    expect(getRequirements('in', buildVisit(), time).needsTimeReason).toBe(isExpected);
   });
 
   it.each([
@@ -102,14 +102,14 @@ describe('getClockRequirements', () => {
     ['2027-01-12T09:00:00', null],
     ['2027-01-12T09:01:00', 'too_long'],
   ])('case 17: after a clock-in at 9:00, a clock-out at %s is %s', (time, expectedDuration) => {
-    expect(getRequirements('out', createOpenVisit(), time).unusualDuration).toBe(expectedDuration);
+    expect(getRequirements('out', buildOpenVisit(), time).unusualDuration).toBe(expectedDuration);
   });
 
   it.each([
     ['2027-01-11T12:00', false],
     ['2027-01-11T12:01', true],
   ])('a clock-out at %s for 11:00 offers "forgot to clock out": %s', (time, isExpected) => {
-    expect(getRequirements('out', createOpenVisit(), time).offersLateClockOutReason).toBe(
+    expect(getRequirements('out', buildOpenVisit(), time).offersLateClockOutReason).toBe(
       isExpected,
     );
   });

@@ -1,40 +1,38 @@
 import {evaluateClockEvent} from '../../domain/clockEventEvaluation';
-import {createFixNear} from '../../dev/standIns/locationFixes';
 import {
-  createAgency,
-  createAuthorization,
-  createClient,
-  createClockEvent,
-  createClockSummary,
-  createCompletedVisit,
-  createOpenVisit,
-  createVisit,
-  HOME,
+  buildAgency,
+  buildAuthorization,
+  buildClient,
+  buildClockEvent,
+  buildClockSummary,
+  buildCompletedVisit,
+  buildFix,
+  buildOpenVisit,
+  buildRecordRead,
+  buildVisit,
 } from '../support/factories';
 
 const MISSING = {status: 'missing'};
 const INVALID = {status: 'invalid', fields: {agencyId: 'agency-1', caregiverId: 'caregiver-1'}};
 const NO_FIX = {lat: null, lng: null, accuracyM: null, exceptionReason: 'location unavailable'};
 
-const createRead = record => ({status: 'parsed', record});
-
 /** The visit is scheduled from 09:00 to 11:00 on this day. */
 const parseTime = time => Date.parse(`2027-01-11T${time}-05:00`);
 
 /** By default the phone is online, its clock is right, and it is 40 m from the home. */
 function evaluateEvent(type, time, {serverTime = parseTime(time), ...eventFields}, records) {
-  const event = createClockEvent({
+  const event = buildClockEvent({
     id: `event-${type}`,
     type,
     deviceTime: parseTime(time),
     uploadAttemptTime: parseTime(time),
-    ...createFixNear(HOME),
+    ...buildFix(),
     ...eventFields,
   });
   return evaluateClockEvent(event, serverTime, {
-    agency: createRead(createAgency()),
-    visit: createRead(type === 'in' ? createVisit() : createOpenVisit()),
-    client: createRead(createClient()),
+    agency: buildRecordRead(buildAgency()),
+    visit: buildRecordRead(type === 'in' ? buildVisit() : buildOpenVisit()),
+    client: buildRecordRead(buildClient()),
     authorizations: [],
     caregiverVisits: [],
     ...records,
@@ -73,14 +71,14 @@ describe('an accepted event', () => {
   });
 
   it('makes the visit an exception when only the clock-in has a code', () => {
-    const clockInSummary = createClockSummary({exceptionCodes: ['low_accuracy']});
-    const visit = createRead(createOpenVisit({clockInSummary}));
+    const clockInSummary = buildClockSummary({exceptionCodes: ['low_accuracy']});
+    const visit = buildRecordRead(buildOpenVisit({clockInSummary}));
 
     expect(clockOut('11:00', {}, {visit}).visit.evvStatus).toBe('exception');
   });
 
   it('makes a visit that the console opened an exception without a duration', () => {
-    const visit = createRead(createVisit({state: 'in_progress'}));
+    const visit = buildRecordRead(buildVisit({state: 'in_progress'}));
 
     expect(clockOut('11:00', {}, {visit}).visit).toMatchObject({
       evvStatus: 'exception',
@@ -90,13 +88,13 @@ describe('an accepted event', () => {
 
   it('case 8: verifies events that were uploaded 3 hours later', () => {
     const upload = {uploadAttemptTime: parseTime('14:00'), serverTime: parseTime('14:00')};
-    const visit = createRead(clockIn('09:00', upload).visit);
+    const visit = buildRecordRead(clockIn('09:00', upload).visit);
 
     expect(clockOut('11:00', upload, {visit}).visit.evvStatus).toBe('verified');
   });
 
   it('case 9: gives a clock-out before its clock-in a duration of 0', () => {
-    const visit = createRead(clockIn('10:00').visit);
+    const visit = buildRecordRead(clockIn('10:00').visit);
 
     expect(clockOut('08:30', {}, {visit})).toMatchObject({
       exceptionCodes: ['clock_skew'],
@@ -113,9 +111,9 @@ describe('an accepted event', () => {
   });
 
   it('case 28: completes a visit that was marked missed before the upload', () => {
-    const opened = clockIn('09:00', {}, {visit: createRead(createVisit({state: 'missed'}))});
+    const opened = clockIn('09:00', {}, {visit: buildRecordRead(buildVisit({state: 'missed'}))});
 
-    expect(clockOut('11:00', {}, {visit: createRead(opened.visit)}).visit).toMatchObject({
+    expect(clockOut('11:00', {}, {visit: buildRecordRead(opened.visit)}).visit).toMatchObject({
       state: 'completed',
       evvStatus: 'exception',
       durationMinutes: 120,
@@ -147,7 +145,7 @@ describe('exception codes', () => {
     [151, 100, ['outside_geofence']],
     [150, 101, ['low_accuracy']],
   ])('case 15: %i m away with an accuracy of %i m', (distanceM, accuracyM, expectedCodes) => {
-    const {exceptionCodes} = clockIn('09:00', createFixNear(HOME, distanceM, accuracyM));
+    const {exceptionCodes} = clockIn('09:00', buildFix(distanceM, accuracyM));
 
     expect(exceptionCodes).toEqual(expectedCodes);
   });
@@ -176,7 +174,7 @@ describe('exception codes', () => {
   it.each([
     ['missing', MISSING],
     ['invalid', INVALID],
-    ["another agency's", createRead(createClient({agencyId: 'agency-2'}))],
+    ["another agency's", buildRecordRead(buildClient({agencyId: 'agency-2'}))],
   ])('takes neither distance nor name from a client that is %s', (_title, client) => {
     expect(clockIn('09:00', {}, {client})).toMatchObject({
       distanceM: null,
@@ -193,15 +191,15 @@ describe('exception codes', () => {
     ['11:00', 60, []],
   ])('judges the overlap with a visit at %s of %i minutes', (time, durationMinutes, expected) => {
     const clockInTime = `2027-01-11T${time}-05:00`;
-    const caregiverVisits = [createCompletedVisit({id: 'visit-2', clockInTime, durationMinutes})];
+    const caregiverVisits = [buildCompletedVisit({id: 'visit-2', clockInTime, durationMinutes})];
 
     expect(clockOut('11:00', {}, {caregiverVisits}).exceptionCodes).toEqual(expected);
   });
 });
 
 describe('rejections', () => {
-  const createVisitRecords = fields => ({visit: createRead(createVisit(fields))});
-  const caregiverVisits = [createOpenVisit({id: 'visit-2'})];
+  const createVisitRecords = fields => ({visit: buildRecordRead(buildVisit(fields))});
+  const caregiverVisits = [buildOpenVisit({id: 'visit-2'})];
 
   it.each([
     ['visit_not_found', 'a missing visit', {visit: MISSING, agency: INVALID}],
@@ -241,8 +239,8 @@ describe('rejections', () => {
 });
 
 describe('a manual clock-in', () => {
-  const createClientRecords = fields => ({client: createRead(createClient(fields))});
-  const createAuthorizationRecords = fields => ({authorizations: [createAuthorization(fields)]});
+  const createClientRecords = fields => ({client: buildRecordRead(buildClient(fields))});
+  const createAuthorizationRecords = fields => ({authorizations: [buildAuthorization(fields)]});
 
   function startManualVisit(records = {}) {
     return clockIn(
@@ -261,16 +259,16 @@ describe('a manual clock-in', () => {
 
   it.each([
     ['invalid_record', {agency: INVALID}],
-    ['visit_already_exists', {visit: createRead(createVisit({caregiverId: 'caregiver-2'}))}],
+    ['visit_already_exists', {visit: buildRecordRead(buildVisit({caregiverId: 'caregiver-2'}))}],
     ['visit_already_exists', {visit: INVALID}],
-    ['unscheduled_not_allowed', {agency: createRead(createAgency({allowUnscheduled: false}))}],
+    ['unscheduled_not_allowed', {agency: buildRecordRead(buildAgency({allowUnscheduled: false}))}],
     ['client_not_assigned', {client: MISSING}],
     ['client_not_assigned', createClientRecords({assignedCaregiverIds: []})],
     ['client_not_assigned', createClientRecords({agencyId: 'agency-2'})],
     ['authorization_invalid', createAuthorizationRecords({validTo: '2027-01-10'})],
     ['authorization_invalid', createAuthorizationRecords({validFrom: '2027-01-12'})],
     ['authorization_invalid', createAuthorizationRecords({serviceCode: 'S5130'})],
-    ['other_visit_in_progress', {caregiverVisits: [createOpenVisit({id: 'visit-2'})]}],
+    ['other_visit_in_progress', {caregiverVisits: [buildOpenVisit({id: 'visit-2'})]}],
   ])('is rejected as %s (row %#)', (rejectReason, records) => {
     expect(startManualVisit(records)).toEqual({syncState: 'rejected', rejectReason});
   });

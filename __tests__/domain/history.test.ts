@@ -1,18 +1,18 @@
 import {buildHistory} from '../../domain/history';
 import {buildRejectedVisits} from '../../domain/rejections';
 import {
-  createClockEntry,
-  createClockEvent,
-  createCompletedVisit,
-  createOpenVisit,
-  createVisit,
+  buildClockEntry,
+  buildClockEvent,
+  buildCompletedVisit,
+  buildOpenVisit,
+  buildVisit,
 } from '../support/factories';
 import {ACCOUNT_RECORDS, createViews} from '../support/visitViews';
 
 const CLOCK_OUT_TIME = Date.parse('2027-01-11T11:00-05:00');
 const rejectedEntries = [
-  createClockEntry({}, {rejectReason: 'visit_cancelled'}),
-  createClockEntry(
+  buildClockEntry({}, {rejectReason: 'visit_cancelled'}),
+  buildClockEntry(
     {id: 'event-out', type: 'out', deviceTime: CLOCK_OUT_TIME},
     {rejectReason: 'visit_not_in_progress'},
   ),
@@ -30,7 +30,7 @@ function getRowKeys(visits, entries, now) {
 
 function createRejectedDocument() {
   return {
-    ...createClockEvent(),
+    ...buildClockEvent(),
     uploadAttemptTime: 0,
     distanceM: null,
     syncState: 'rejected',
@@ -41,9 +41,9 @@ function createRejectedDocument() {
 describe('buildHistory', () => {
   it('lists completed visits, newest first', () => {
     const visits = [
-      createCompletedVisit({id: 'older', clockInTime: '2027-01-08T09:00-05:00'}),
-      createCompletedVisit({id: 'newer', clockInTime: '2027-01-08T13:00-05:00'}),
-      createOpenVisit({id: 'open'}),
+      buildCompletedVisit({id: 'older', clockInTime: '2027-01-08T09:00-05:00'}),
+      buildCompletedVisit({id: 'newer', clockInTime: '2027-01-08T13:00-05:00'}),
+      buildOpenVisit({id: 'open'}),
     ];
 
     expect(getRowKeys(visits, [], '2027-01-11T12:00-05:00')).toEqual([
@@ -54,9 +54,9 @@ describe('buildHistory', () => {
 
   it('case 20: reaches back 60 days and no further', () => {
     const visits = [
-      createCompletedVisit({id: 'day-60', clockInTime: '2026-11-10T00:00-05:00'}),
-      createCompletedVisit({id: 'day-61', clockInTime: '2026-11-09T23:59-05:00'}),
-      createCompletedVisit({id: 'day-62', clockInTime: '2026-11-08T09:00-05:00'}),
+      buildCompletedVisit({id: 'day-60', clockInTime: '2026-11-10T00:00-05:00'}),
+      buildCompletedVisit({id: 'day-61', clockInTime: '2026-11-09T23:59-05:00'}),
+      buildCompletedVisit({id: 'day-62', clockInTime: '2026-11-08T09:00-05:00'}),
     ];
 
     expect(getRowKeys(visits, [], '2027-01-09T12:00-05:00')).toEqual(['completed/day-60']);
@@ -79,7 +79,7 @@ describe('buildRejectedVisits', () => {
   });
 
   it('keeps a visit whose notice was dismissed', () => {
-    const entry = createClockEntry({}, {rejectReason: 'visit_cancelled', isNoticeDismissed: true});
+    const entry = buildClockEntry({}, {rejectReason: 'visit_cancelled', isNoticeDismissed: true});
 
     expect(buildRejectedVisits([], [entry], ACCOUNT_RECORDS)).toMatchObject([{noticeEntryIds: []}]);
   });
@@ -87,7 +87,7 @@ describe('buildRejectedVisits', () => {
   it('includes an event that another phone recorded', () => {
     const records = {...ACCOUNT_RECORDS, rejectedEvents: [createRejectedDocument()]};
 
-    expect(buildRejectedVisits([createVisit()], [], records)).toMatchObject([
+    expect(buildRejectedVisits([buildVisit()], [], records)).toMatchObject([
       {rejectReason: 'visit_cancelled', visit: {clientName: 'Eleanor Whitfield'}},
     ]);
   });
@@ -95,6 +95,6 @@ describe('buildRejectedVisits', () => {
   it('leaves an event that is still pending in the queue to the sync loop', () => {
     const records = {...ACCOUNT_RECORDS, rejectedEvents: [createRejectedDocument()]};
 
-    expect(buildRejectedVisits([], [createClockEntry()], records)).toEqual([]);
+    expect(buildRejectedVisits([], [buildClockEntry()], records)).toEqual([]);
   });
 });

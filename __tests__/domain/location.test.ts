@@ -1,8 +1,8 @@
 import {assessLocation, calculateDistanceM} from '../../domain/location';
-import {createAgency, createClient, createFix} from '../support/factories';
+import {buildAgency, buildClient, buildFix} from '../support/factories';
 
-const agency = createAgency();
-const client = createClient();
+const agency = buildAgency();
+const client = buildClient();
 
 it('measures a thousandth of a degree of latitude as 111 m', () => {
   expect(calculateDistanceM({lat: 42, lng: -73}, {lat: 42.001, lng: -73})).toBe(111);
@@ -19,7 +19,7 @@ it.each([
 ])(
   'case 15: gives a fix at %i m with accuracy %i m the codes %j',
   (distanceM, accuracyM, exceptionCodes) => {
-    expect(assessLocation(createFix(distanceM, accuracyM), client, agency)).toEqual({
+    expect(assessLocation(buildFix(distanceM, accuracyM), client, agency)).toEqual({
       distanceM,
       exceptionCodes,
     });
@@ -37,14 +37,14 @@ it.each([
   ['missing', {lat: null, lng: null}],
   ['(0, 0)', {lat: 0, lng: 0}],
 ])('gives no distance when the client coordinates are %s', (_, coordinates) => {
-  expect(assessLocation(createFix(), createClient(coordinates), agency)).toEqual({
+  expect(assessLocation(buildFix(), buildClient(coordinates), agency)).toEqual({
     distanceM: null,
     exceptionCodes: ['client_location_missing'],
   });
 });
 
 it('flags a mock location at the home', () => {
-  const fix = {...createFix(), isMockLocation: true};
+  const fix = {...buildFix(), isMockLocation: true};
 
   expect(assessLocation(fix, client, agency).exceptionCodes).toEqual(['mock_location']);
 });

@@ -1,13 +1,8 @@
 import {calculatePayrollWeek, getPayrollWeekStart} from '../../domain/payroll';
-import {
-  createAgency,
-  createCompletedVisit,
-  createOpenVisit,
-  createVisit,
-} from '../support/factories';
+import {buildAgency, buildCompletedVisit, buildOpenVisit, buildVisit} from '../support/factories';
 
-const agency = createAgency();
-const overnightVisit = createCompletedVisit({
+const agency = buildAgency();
+const overnightVisit = buildCompletedVisit({
   clockInTime: '2027-01-09T22:00-05:00',
   durationMinutes: 480,
 });
@@ -21,7 +16,7 @@ it.each([
   'at %s, with start day %i, the week %i back starts on %s',
   (time, payrollWeekStartDay, weeksBack, expectedDay) => {
     expect(
-      getPayrollWeekStart(Date.parse(time), createAgency({payrollWeekStartDay}), weeksBack),
+      getPayrollWeekStart(Date.parse(time), buildAgency({payrollWeekStartDay}), weeksBack),
     ).toBe(expectedDay);
   },
 );
@@ -39,24 +34,24 @@ it('case 3: counts nothing of an overnight visit in the next week', () => {
 
 it('case 4: sums a week across the new year in the agency timezone', () => {
   const visits = [
-    createCompletedVisit({clockInTime: '2026-12-26T21:30-08:00', durationMinutes: 240}),
-    createCompletedVisit({clockInTime: '2027-01-01T09:00-05:00', durationMinutes: 480}),
+    buildCompletedVisit({clockInTime: '2026-12-26T21:30-08:00', durationMinutes: 240}),
+    buildCompletedVisit({clockInTime: '2027-01-01T09:00-05:00', durationMinutes: 480}),
   ];
 
   expect(calculatePayrollWeek(visits, agency, '2026-12-27').totalMinutes).toBe(720);
 });
 
 it('case 20: counts a visit on the first day of the oldest week', () => {
-  const visit = createCompletedVisit({clockInTime: '2026-11-08T09:00-05:00'});
+  const visit = buildCompletedVisit({clockInTime: '2026-11-08T09:00-05:00'});
 
   expect(calculatePayrollWeek([visit], agency, '2026-11-08').totalMinutes).toBe(120);
 });
 
 it('splits the total into verified, pending and in review', () => {
   const visits = [
-    createCompletedVisit({evvStatus: 'verified', durationMinutes: 120}),
-    createCompletedVisit({evvStatus: 'pending', durationMinutes: 45}),
-    createCompletedVisit({evvStatus: 'exception', durationMinutes: 30}),
+    buildCompletedVisit({evvStatus: 'verified', durationMinutes: 120}),
+    buildCompletedVisit({evvStatus: 'pending', durationMinutes: 45}),
+    buildCompletedVisit({evvStatus: 'exception', durationMinutes: 30}),
   ];
 
   expect(calculatePayrollWeek(visits, agency, '2027-01-10')).toMatchObject({
@@ -68,7 +63,7 @@ it('splits the total into verified, pending and in review', () => {
 });
 
 it('counts a visit that the console completed on its scheduled day', () => {
-  const visit = createVisit({state: 'completed', durationMinutes: 90});
+  const visit = buildVisit({state: 'completed', durationMinutes: 90});
 
   expect(calculatePayrollWeek([visit], agency, '2027-01-10').perDay[1]).toEqual({
     date: '2027-01-11',
@@ -77,7 +72,7 @@ it('counts a visit that the console completed on its scheduled day', () => {
 });
 
 it('leaves out visits that are not completed', () => {
-  const visits = [createOpenVisit(), createCompletedVisit({state: 'cancelled'})];
+  const visits = [buildOpenVisit(), buildCompletedVisit({state: 'cancelled'})];
 
   expect(calculatePayrollWeek(visits, agency, '2027-01-10').totalMinutes).toBe(0);
 });

@@ -1,11 +1,11 @@
 import {idSchema} from '../../domain/fields';
 import {credentialsSchema} from '../../domain/login';
 import {agencySchema, clientSchema, visitSchema} from '../../domain/records';
-import {createAgency, createClient, createVisit} from '../support/factories';
+import {buildAgency, buildClient, buildVisit} from '../support/factories';
 
 describe('console records', () => {
   it('applies the default limits to an agency without them', () => {
-    const document = createAgency({
+    const document = buildAgency({
       geofenceMeters: undefined,
       minAccuracyMeters: undefined,
       subscriptionActive: undefined,
@@ -19,25 +19,25 @@ describe('console records', () => {
   });
 
   it('refuses an unknown timezone', () => {
-    expect(agencySchema.safeParse(createAgency({timezone: 'Eastern'})).success).toBe(false);
+    expect(agencySchema.safeParse(buildAgency({timezone: 'Eastern'})).success).toBe(false);
   });
 
   it('reads a Firestore Timestamp as whole milliseconds', () => {
-    const document = {...createVisit(), scheduledStart: {toMillis: () => 1799676000000.75}};
+    const document = {...buildVisit(), scheduledStart: {toMillis: () => 1799676000000.75}};
 
     expect(visitSchema.parse(document).scheduledStart).toBe(1799676000000);
   });
 
   it('reads a missing nullable field as null', () => {
-    expect(visitSchema.parse(createVisit({clockInId: undefined})).clockInId).toBeNull();
+    expect(visitSchema.parse(buildVisit({clockInId: undefined})).clockInId).toBeNull();
   });
 
   it('ignores an unknown field', () => {
-    expect(visitSchema.parse({...createVisit(), billingCode: 'U1'})).toEqual(createVisit());
+    expect(visitSchema.parse({...buildVisit(), billingCode: 'U1'})).toEqual(buildVisit());
   });
 
   it('keeps a client whose latitude is out of range', () => {
-    expect(clientSchema.parse(createClient({lat: 91})).lat).toBeNull();
+    expect(clientSchema.parse(buildClient({lat: 91})).lat).toBeNull();
   });
 
   it.each(['', 'a/b', '.', '..', '__name__', 'x'.repeat(129)])('refuses the id "%s"', id => {

@@ -1,10 +1,10 @@
 import {buildSchedule} from '../../domain/schedule';
-import {createCompletedVisit, createOpenVisit, createVisit} from '../support/factories';
+import {buildCompletedVisit, buildOpenVisit, buildVisit} from '../support/factories';
 import {createViews} from '../support/visitViews';
 
 function createVisitAt(id, startTime, fields = {}) {
   const scheduledStart = Date.parse(`${startTime}-05:00`);
-  return createVisit({id, scheduledStart, scheduledEnd: scheduledStart + 120 * 60_000, ...fields});
+  return buildVisit({id, scheduledStart, scheduledEnd: scheduledStart + 120 * 60_000, ...fields});
 }
 
 function getScheduleIds(visits, now) {
@@ -53,19 +53,19 @@ it('does not pin a cancelled visit', () => {
 });
 
 it('pins the open visit ahead of one that is due', () => {
-  const visits = [createVisitAt('due', '2027-01-11T08:30'), createOpenVisit({id: 'open'})];
+  const visits = [createVisitAt('due', '2027-01-11T08:30'), buildOpenVisit({id: 'open'})];
 
   expect(getScheduleIds(visits, '2027-01-11T09:10').pinnedId).toBe('open');
 });
 
 it('case 3: pins a visit that is open since an earlier day', () => {
-  const visit = createOpenVisit({id: 'open', clockInTime: '2027-01-09T20:00-05:00'});
+  const visit = buildOpenVisit({id: 'open', clockInTime: '2027-01-09T20:00-05:00'});
 
   expect(getScheduleIds([visit], '2027-01-10T05:00').pinnedId).toBe('open');
 });
 
 it('lists an overnight visit under the day on which it ended', () => {
-  const visit = createCompletedVisit({
+  const visit = buildCompletedVisit({
     id: 'night',
     clockInTime: '2027-01-09T22:00-05:00',
     durationMinutes: 480,

@@ -1,18 +1,13 @@
 import {buildSignoffCards} from '../../domain/signoffCard';
-import {
-  createCaregiver,
-  createClient,
-  createSignoff,
-  createSignoffEntry,
-} from '../support/factories';
+import {buildCaregiver, buildClient, buildSignoff, buildSignoffEntry} from '../support/factories';
 
 const TODAY = '2027-01-11';
 const SIGNED_AT = Date.parse('2027-01-11T20:00-05:00');
-const liveInClient = createClient({liveInCaregiverIds: ['caregiver-1']});
+const liveInClient = buildClient({liveInCaregiverIds: ['caregiver-1']});
 
 function buildCards({entries = [], ...records} = {}) {
   const defaults = {
-    caregiver: createCaregiver({isLiveIn: true}),
+    caregiver: buildCaregiver({isLiveIn: true}),
     clients: [liveInClient],
     signoffs: [],
   };
@@ -20,19 +15,19 @@ function buildCards({entries = [], ...records} = {}) {
 }
 
 function createSentSignoff(fields = {}) {
-  return {...createSignoff(fields), syncState: 'sent', rejectReason: null};
+  return {...buildSignoff(fields), syncState: 'sent', rejectReason: null};
 }
 
 it('has no card for a client who is only assigned', () => {
-  expect(buildCards({clients: [createClient()]})).toEqual([]);
+  expect(buildCards({clients: [buildClient()]})).toEqual([]);
 });
 
 it('has no card for a caregiver who is not live-in', () => {
-  expect(buildCards({caregiver: createCaregiver()})).toEqual([]);
+  expect(buildCards({caregiver: buildCaregiver()})).toEqual([]);
 });
 
 it('shows a queued sign-off as pending', () => {
-  expect(buildCards({entries: [createSignoffEntry()]})[0].today).toEqual({
+  expect(buildCards({entries: [buildSignoffEntry()]})[0].today).toEqual({
     state: 'pending',
     signedAt: SIGNED_AT,
   });
@@ -41,14 +36,14 @@ it('shows a queued sign-off as pending', () => {
 it('shows the existing time when a second sign-off is queued', () => {
   const cards = buildCards({
     signoffs: [createSentSignoff()],
-    entries: [createSignoffEntry({id: 'signoff-2', signedAt: SIGNED_AT + 60_000})],
+    entries: [buildSignoffEntry({id: 'signoff-2', signedAt: SIGNED_AT + 60_000})],
   });
 
   expect(cards[0].today).toEqual({state: 'signed', signedAt: SIGNED_AT});
 });
 
 it('shows the reason of a rejected sign-off', () => {
-  const entry = createSignoffEntry({}, {rejectReason: 'day_mismatch'});
+  const entry = buildSignoffEntry({}, {rejectReason: 'day_mismatch'});
 
   expect(buildCards({entries: [entry]})[0].today).toMatchObject({
     state: 'rejected',

@@ -1,5 +1,5 @@
 import {calculateDurationMinutes, isWithinClockInWindow} from '../../domain/visitTiming';
-import {createVisit} from '../support/factories';
+import {buildVisit} from '../support/factories';
 
 it.each([
   [
@@ -33,13 +33,13 @@ it.each([
   ['11:00:00', true],
   ['11:00:01', false],
 ])('case 16: for a visit from 9:00 to 11:00, %s is within the window: %s', (time, isExpected) => {
-  expect(isWithinClockInWindow(createVisit(), Date.parse(`2027-01-11T${time}-05:00`))).toBe(
+  expect(isWithinClockInWindow(buildVisit(), Date.parse(`2027-01-11T${time}-05:00`))).toBe(
     isExpected,
   );
 });
 
 it('sets no window for a visit without a schedule', () => {
-  expect(isWithinClockInWindow(createVisit({scheduledStart: null, scheduledEnd: null}), 0)).toBe(
+  expect(isWithinClockInWindow(buildVisit({scheduledStart: null, scheduledEnd: null}), 0)).toBe(
     true,
   );
 });

@@ -1,6 +1,6 @@
 import {isClockEntry, isPendingEntry} from '../../domain/queueEntry';
 import {findOpenVisit} from '../../domain/visitView';
-import {createFix} from '../support/factories';
+import {buildFix} from '../support/factories';
 import {ACCOUNTS, startSignedIn} from '../support/simulation';
 import {advanceTime} from '../support/virtualTime';
 
@@ -59,7 +59,7 @@ async function recordTap({phone, taps}, fields, isAtHome, saveEntry) {
 
 function recordClockTap(scenario, target, distanceM) {
   const {phone} = scenario;
-  const fix = distanceM === null ? null : createFix(distanceM);
+  const fix = distanceM === null ? null : buildFix(distanceM);
   const fields = {...target, deviceTime: phone.device.clock.getTime(), lat: fix?.lat ?? null};
   return recordTap(scenario, fields, distanceM === 40, () => phone.recordClockEvent(target, fix));
 }

@@ -1,10 +1,10 @@
 import indexDefinitions from '../../firestore.indexes.json';
 import * as queries from '../../src/services/sync/queries';
-import {createCaregiver} from '../support/factories';
+import {buildCaregiver} from '../support/factories';
 
 // The emulator serves any query, while production refuses one that has no index.
 
-const caregiver = createCaregiver();
+const caregiver = buildCaregiver();
 const range = {startTime: 0, endTime: 1};
 
 const ARGUMENTS_BY_FUNCTION = {

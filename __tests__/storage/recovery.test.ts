@@ -1,4 +1,4 @@
-import {createCompletedVisit} from '../support/factories';
+import {buildCompletedVisit} from '../support/factories';
 import {
   captureLog,
   createSeededServer,
@@ -13,7 +13,7 @@ captureLog();
 async function startWithTwoEntries() {
   const server = createSeededServer();
   const clockInTime = '2026-12-21T09:00-05:00';
-  server.saveRecord('visits', createCompletedVisit({id: 'past-visit', clockInTime}));
+  server.saveRecord('visits', buildCompletedVisit({id: 'past-visit', clockInTime}));
   const {phone} = await startSignedIn(server);
   phone.setFault('drop_request');
   const signoff = await phone.signOff('client-1');

@@ -1,4 +1,4 @@
-import {computeDestinationPoint} from 'geolib';
+import {createFixNear, DEFAULT_HOME} from '../../dev/standIns/locationFixes';
 import type {ClockEvent} from '../../domain/clockEvent';
 import type {LocationFix} from '../../domain/location';
 import type {ClockEntry, SignoffEntry} from '../../domain/queueEntry';
@@ -12,9 +12,7 @@ import type {
 } from '../../domain/records';
 import type {Signoff} from '../../domain/signoff';
 
-export const HOME = {lat: 42.6526, lng: -73.7562};
-
-export function createAgency(fields: Partial<Agency> = {}): Agency {
+export function buildAgency(fields: Partial<Agency> = {}): Agency {
   return {
     id: 'agency-1',
     name: 'Hudson Valley Home Care',
@@ -29,7 +27,7 @@ export function createAgency(fields: Partial<Agency> = {}): Agency {
   };
 }
 
-export function createCaregiver(fields: Partial<Caregiver> = {}): Caregiver {
+export function buildCaregiver(fields: Partial<Caregiver> = {}): Caregiver {
   return {
     id: 'caregiver-1',
     agencyId: 'agency-1',
@@ -42,13 +40,13 @@ export function createCaregiver(fields: Partial<Caregiver> = {}): Caregiver {
   };
 }
 
-export function createClient(fields: Partial<Client> = {}): Client {
+export function buildClient(fields: Partial<Client> = {}): Client {
   return {
     id: 'client-1',
     agencyId: 'agency-1',
     displayName: 'Eleanor Whitfield',
     address: '418 Alder Street, Albany, NY 12203',
-    ...HOME,
+    ...DEFAULT_HOME,
     liveInCaregiverIds: [],
     assignedCaregiverIds: ['caregiver-1'],
     liveInStartDate: null,
@@ -56,7 +54,7 @@ export function createClient(fields: Partial<Client> = {}): Client {
   };
 }
 
-export function createAuthorization(fields: Partial<Authorization> = {}): Authorization {
+export function buildAuthorization(fields: Partial<Authorization> = {}): Authorization {
   return {
     id: 'authorization-1',
     clientId: 'client-1',
@@ -69,7 +67,7 @@ export function createAuthorization(fields: Partial<Authorization> = {}): Author
 }
 
 /** Scheduled for Monday 2027-01-11, 9:00 to 11:00 in New York. */
-export function createVisit(fields: Partial<Visit> = {}): Visit {
+export function buildVisit(fields: Partial<Visit> = {}): Visit {
   return {
     id: 'visit-1',
     agencyId: 'agency-1',
@@ -92,10 +90,10 @@ export function createVisit(fields: Partial<Visit> = {}): Visit {
   };
 }
 
-export function createClockSummary(fields: Partial<ClockSummary> = {}): ClockSummary {
+export function buildClockSummary(fields: Partial<ClockSummary> = {}): ClockSummary {
   return {
     deviceTime: Date.parse('2027-01-11T09:00-05:00'),
-    ...HOME,
+    ...DEFAULT_HOME,
     accuracyM: 20,
     distanceM: 0,
     exceptionReason: null,
@@ -106,47 +104,45 @@ export function createClockSummary(fields: Partial<ClockSummary> = {}): ClockSum
   };
 }
 
-export function createOpenVisit({
+export function buildOpenVisit({
   clockInTime = '2027-01-11T09:00-05:00',
   ...fields
 }: Partial<Visit> & {clockInTime?: string} = {}): Visit {
   const deviceTime = Date.parse(clockInTime);
-  return createVisit({
+  return buildVisit({
     scheduledStart: deviceTime,
     scheduledEnd: deviceTime + 120 * 60_000,
     state: 'in_progress',
     evvStatus: 'pending',
     clockInId: 'event-in',
-    clockInSummary: createClockSummary({deviceTime}),
+    clockInSummary: buildClockSummary({deviceTime}),
     ...fields,
   });
 }
 
-export function createCompletedVisit({
+export function buildCompletedVisit({
   clockInTime = '2027-01-11T09:00-05:00',
   durationMinutes = 120,
   ...fields
 }: Partial<Visit> & {clockInTime?: string; durationMinutes?: number} = {}): Visit {
   const clockOutTime = Date.parse(clockInTime) + durationMinutes * 60_000;
-  return createOpenVisit({
+  return buildOpenVisit({
     clockInTime,
     scheduledEnd: clockOutTime,
     state: 'completed',
     evvStatus: 'verified',
     clockOutId: 'event-out',
-    clockOutSummary: createClockSummary({deviceTime: clockOutTime}),
+    clockOutSummary: buildClockSummary({deviceTime: clockOutTime}),
     durationMinutes,
     ...fields,
   });
 }
 
-/** Returns a fix `distanceM` metres north of HOME. */
-export function createFix(distanceM = 40, accuracyM = 20): LocationFix {
-  const {latitude, longitude} = computeDestinationPoint(HOME, distanceM, 0);
-  return {lat: latitude, lng: longitude, accuracyM, isMockLocation: false};
+export function buildFix(distanceM?: number, accuracyM?: number): LocationFix {
+  return createFixNear(DEFAULT_HOME, distanceM, accuracyM);
 }
 
-export function createClockEvent(fields: Partial<ClockEvent> = {}): ClockEvent {
+export function buildClockEvent(fields: Partial<ClockEvent> = {}): ClockEvent {
   return {
     id: 'event-in',
     agencyId: 'agency-1',
@@ -154,7 +150,7 @@ export function createClockEvent(fields: Partial<ClockEvent> = {}): ClockEvent {
     visitId: 'visit-1',
     type: 'in',
     deviceTime: Date.parse('2027-01-11T09:00-05:00'),
-    ...createFix(),
+    ...buildFix(),
     exceptionReason: null,
     timeExceptionReason: null,
     exceptionNote: null,
@@ -163,7 +159,7 @@ export function createClockEvent(fields: Partial<ClockEvent> = {}): ClockEvent {
   };
 }
 
-export function createSignoff(fields: Partial<Signoff> = {}): Signoff {
+export function buildSignoff(fields: Partial<Signoff> = {}): Signoff {
   return {
     id: 'signoff-1',
     agencyId: 'agency-1',
@@ -171,22 +167,22 @@ export function createSignoff(fields: Partial<Signoff> = {}): Signoff {
     clientId: 'client-1',
     day: '2027-01-11',
     signedAt: Date.parse('2027-01-11T20:00-05:00'),
-    ...HOME,
+    ...DEFAULT_HOME,
     ...fields,
   };
 }
 
-export function createClockEntry(
+export function buildClockEntry(
   event: Partial<ClockEvent> = {},
   fields: Partial<ClockEntry> = {},
 ): ClockEntry {
-  const record = createClockEvent(event);
+  const record = buildClockEvent(event);
   return {
     collection: 'clockEvents',
     record,
     distanceM: 40,
     visitSnapshot: {
-      ...createVisit({id: record.visitId, clientName: 'Eleanor Whitfield'}),
+      ...buildVisit({id: record.visitId, clientName: 'Eleanor Whitfield'}),
       serviceName: 'Personal care',
     },
     sortKey: record.deviceTime,
@@ -196,11 +192,11 @@ export function createClockEntry(
   };
 }
 
-export function createSignoffEntry(
+export function buildSignoffEntry(
   signoff: Partial<Signoff> = {},
   fields: Partial<SignoffEntry> = {},
 ): SignoffEntry {
-  const record = createSignoff(signoff);
+  const record = buildSignoff(signoff);
   return {
     collection: 'liveInSignoffs',
     record,
@@ -210,4 +206,9 @@ export function createSignoffEntry(
     isNoticeDismissed: false,
     ...fields,
   };
+}
+
+/** Returns the server's read of a document that exists and is valid. */
+export function buildRecordRead<Value>(record: Value) {
+  return {status: 'parsed', record};
 }

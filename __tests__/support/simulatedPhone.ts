@@ -1,6 +1,6 @@
 import {createFakeDevice} from '../../dev/standIns/fakeDevice';
 import {createRuntime} from '../../src/store/runtime';
-import {createFix} from './factories';
+import {buildFix} from './factories';
 import {createConnection, createMemoryBackend} from './memoryBackend';
 import {COMPLETE_ANSWERS, getSessionView} from './sessionViews';
 import {advanceUntil, advanceUntilResolved, waitForTimer} from './virtualTime';
@@ -67,7 +67,7 @@ export function createSimulatedPhone(server, device = createFakeDevice()) {
     return advanceUntilResolved(Promise.race([currentProcess.crash, promise]));
   }
 
-  function recordClockEvent(target, fix = createFix(), answers = COMPLETE_ANSWERS) {
+  function recordClockEvent(target, fix = buildFix(), answers = COMPLETE_ANSWERS) {
     return waitForResult(phone.getSession().recordClockEvent(target, fix, answers));
   }
 
@@ -138,7 +138,7 @@ export function createSimulatedPhone(server, device = createFakeDevice()) {
     refresh: (scopes = ['recent']) => waitForResult(phone.getSession().requestSync(scopes)),
     clockIn: visitId => recordClockEvent({type: 'in', visitId, manualVisit: null}),
     clockOut: visitId => recordClockEvent({type: 'out', visitId, manualVisit: null}),
-    signOff: clientId => waitForResult(phone.getSession().recordSignoff(clientId, createFix())),
+    signOff: clientId => waitForResult(phone.getSession().recordSignoff(clientId, buildFix())),
   };
   return phone;
 }

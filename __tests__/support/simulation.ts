@@ -1,11 +1,11 @@
 import {setMaxListeners} from 'node:events';
 import {HOUR_MS} from '../../domain/calendar';
 import {
-  createAgency,
-  createAuthorization,
-  createCaregiver,
-  createClient,
-  createVisit,
+  buildAgency,
+  buildAuthorization,
+  buildCaregiver,
+  buildClient,
+  buildVisit,
 } from './factories';
 import {createMemoryServer} from './memoryServer';
 import {createSimulatedPhone, PASSWORD} from './simulatedPhone';
@@ -25,7 +25,7 @@ const VISIT_OFFSETS_MS = [0, 3 * HOUR_MS, 24 * HOUR_MS];
 /** Maria has visit-1 to visit-3, and James has visit-4 to visit-6. */
 export function createSeededServer() {
   const server = createMemoryServer();
-  server.saveRecord('agencies', createAgency());
+  server.saveRecord('agencies', buildAgency());
   ACCOUNTS.forEach(({username, caregiverId, userId, clientId}, accountIndex) => {
     server.users.set(userId, {
       userId,
@@ -38,25 +38,25 @@ export function createSeededServer() {
     });
     server.saveRecord(
       'caregivers',
-      createCaregiver({id: caregiverId, authSubject: userId, username, isLiveIn: true}),
+      buildCaregiver({id: caregiverId, authSubject: userId, username, isLiveIn: true}),
     );
     server.saveRecord(
       'clients',
-      createClient({
+      buildClient({
         id: clientId,
         displayName: CLIENT_NAMES[accountIndex],
         assignedCaregiverIds: [caregiverId],
         liveInCaregiverIds: [caregiverId],
       }),
     );
-    server.saveRecord('authorizations', createAuthorization({id: `for-${clientId}`, clientId}));
+    server.saveRecord('authorizations', buildAuthorization({id: `for-${clientId}`, clientId}));
     VISIT_OFFSETS_MS.forEach((offsetMs, visitIndex) => {
       const id = `visit-${accountIndex * VISIT_OFFSETS_MS.length + visitIndex + 1}`;
       const scheduledStart = START_TIME + offsetMs;
       const scheduledEnd = scheduledStart + 2 * HOUR_MS;
       server.saveRecord(
         'visits',
-        createVisit({id, caregiverId, clientId, scheduledStart, scheduledEnd}),
+        buildVisit({id, caregiverId, clientId, scheduledStart, scheduledEnd}),
       );
     });
   });

@@ -1,13 +1,13 @@
 import type {QueueEntry} from '../../domain/queueEntry';
 import type {Visit} from '../../domain/records';
 import {buildVisitViews, type VisitView} from '../../domain/visitView';
-import {createAgency, createAuthorization, createCaregiver, createClient} from './factories';
+import {buildAgency, buildAuthorization, buildCaregiver, buildClient} from './factories';
 
 export const ACCOUNT_RECORDS = {
-  agency: createAgency(),
-  caregiver: createCaregiver(),
-  clients: [createClient()],
-  authorizations: [createAuthorization()],
+  agency: buildAgency(),
+  caregiver: buildCaregiver(),
+  clients: [buildClient()],
+  authorizations: [buildAuthorization()],
   rejectedEvents: [],
 };
 

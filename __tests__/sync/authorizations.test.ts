@@ -1,4 +1,4 @@
-import {createAuthorization, createClient} from '../support/factories';
+import {buildAuthorization, buildClient} from '../support/factories';
 import {captureLog, createSeededServer, startSignedIn} from '../support/simulation';
 
 captureLog();
@@ -14,7 +14,7 @@ function listAuthorizationIds(phone) {
 
 it('keeps valid authorizations through a refresh without reading them', async () => {
   const {server, phone} = await startSignedIn();
-  server.saveRecord('authorizations', createAuthorization(HOMEMAKER));
+  server.saveRecord('authorizations', buildAuthorization(HOMEMAKER));
 
   await phone.refresh(['recent']);
 
@@ -23,7 +23,7 @@ it('keeps valid authorizations through a refresh without reading them', async ()
 
 it('reads all authorizations on request', async () => {
   const {server, phone} = await startSignedIn();
-  server.saveRecord('authorizations', createAuthorization(HOMEMAKER));
+  server.saveRecord('authorizations', buildAuthorization(HOMEMAKER));
 
   await phone.refresh(['recent', 'authorizations']);
 
@@ -32,8 +32,8 @@ it('reads all authorizations on request', async () => {
 
 it('reads the authorizations of a new client', async () => {
   const {server, phone} = await startSignedIn();
-  server.saveRecord('clients', createClient({id: 'client-3'}));
-  server.saveRecord('authorizations', createAuthorization({...HOMEMAKER, clientId: 'client-3'}));
+  server.saveRecord('clients', buildClient({id: 'client-3'}));
+  server.saveRecord('authorizations', buildAuthorization({...HOMEMAKER, clientId: 'client-3'}));
 
   await phone.refresh(['recent']);
 
@@ -44,13 +44,10 @@ it('finds a renewal on the last day of an authorization', async () => {
   const server = createSeededServer();
   server.saveRecord(
     'authorizations',
-    createAuthorization({id: 'for-client-1', validTo: '2027-01-11'}),
+    buildAuthorization({id: 'for-client-1', validTo: '2027-01-11'}),
   );
   const {phone} = await startSignedIn(server);
-  server.saveRecord(
-    'authorizations',
-    createAuthorization({id: 'renewal', validFrom: '2027-01-12'}),
-  );
+  server.saveRecord('authorizations', buildAuthorization({id: 'renewal', validFrom: '2027-01-12'}));
 
   await phone.refresh(['recent']);
 
@@ -59,7 +56,7 @@ it('finds a renewal on the last day of an authorization', async () => {
 
 it('drops the authorizations of a client who is no longer assigned', async () => {
   const {server, phone} = await startSignedIn();
-  server.saveRecord('clients', createClient({assignedCaregiverIds: []}));
+  server.saveRecord('clients', buildClient({assignedCaregiverIds: []}));
 
   await phone.refresh(['recent']);
 

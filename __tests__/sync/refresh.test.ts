@@ -1,5 +1,5 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../domain/calendar';
-import {createCompletedVisit, createVisit} from '../support/factories';
+import {buildCompletedVisit, buildVisit} from '../support/factories';
 import {
   captureLog,
   createSeededServer,
@@ -21,14 +21,14 @@ function listVisitIds(phone) {
 function startWithPastVisit() {
   const server = createSeededServer();
   const clockInTime = '2026-12-21T09:00-05:00';
-  server.saveRecord('visits', createCompletedVisit({id: 'past-visit', clockInTime}));
+  server.saveRecord('visits', buildCompletedVisit({id: 'past-visit', clockInTime}));
   return startSignedIn(server);
 }
 
 describe('merging', () => {
   it('adds a new visit and removes a deleted one', async () => {
     const {server, phone} = await startSignedIn();
-    server.saveRecord('visits', createVisit({id: 'visit-9'}));
+    server.saveRecord('visits', buildVisit({id: 'visit-9'}));
     server.deleteRecord('visits', 'visit-2');
 
     await phone.refresh();
@@ -51,7 +51,7 @@ describe('merging', () => {
   it('finds a manual visit, which has no scheduled start', async () => {
     const {server, phone} = await startSignedIn();
     const fields = {source: 'manual', scheduledStart: null, scheduledEnd: null};
-    server.saveRecord('visits', createCompletedVisit({id: 'manual-visit', ...fields}));
+    server.saveRecord('visits', buildCompletedVisit({id: 'manual-visit', ...fields}));
 
     await phone.refresh();
 
@@ -60,8 +60,8 @@ describe('merging', () => {
 
   it('case 19: shows four of five visits and reports the one with an unknown state', async () => {
     const {server, phone} = await startSignedIn();
-    server.saveRecord('visits', createVisit({id: 'visit-8'}));
-    server.saveRecord('visits', createVisit({id: 'visit-9', state: 'on_hold'}));
+    server.saveRecord('visits', buildVisit({id: 'visit-8'}));
+    server.saveRecord('visits', buildVisit({id: 'visit-9', state: 'on_hold'}));
 
     await phone.refresh();
 
@@ -95,7 +95,7 @@ describe('merging', () => {
     await phone.suspend(3 * DAY_MS);
     const scheduledStart = Date.now();
     const scheduledEnd = scheduledStart + HOUR_MS;
-    server.saveRecord('visits', createVisit({id: 'visit-9', scheduledStart, scheduledEnd}));
+    server.saveRecord('visits', buildVisit({id: 'visit-9', scheduledStart, scheduledEnd}));
     await phone.refresh();
     const resultWhileOpen = await phone.clockIn('visit-9');
     server.updateRecord('visits', 'visit-1', {state: 'completed'});

@@ -1,6 +1,6 @@
 import {HOUR_MS, MINUTE_MS} from '../../domain/calendar';
 import {buildSignoffCards} from '../../domain/signoffCard';
-import {createFix, createSignoff} from '../support/factories';
+import {buildFix, buildSignoff} from '../support/factories';
 import {
   captureLog,
   listUploadResults,
@@ -17,10 +17,7 @@ async function startWithBacklog(visitCount) {
   const manualVisit = {clientId: 'client-1', serviceCode: 'T1019'};
   phone.setFault('drop_request');
   for (let index = 0; index < visitCount; index++) {
-    await phone.recordClockEvent(
-      {type: 'in', visitId: `manual-${index}`, manualVisit},
-      createFix(),
-    );
+    await phone.recordClockEvent({type: 'in', visitId: `manual-${index}`, manualVisit}, buildFix());
     await phone.clockOut(`manual-${index}`);
   }
   return {server, phone};
@@ -180,7 +177,7 @@ describe('changes by the agency while events are queued', () => {
   it('shows the other phone’s time, and no error, for a duplicate sign-off', async () => {
     const {server, phone} = await startSignedIn();
     const signedAt = Date.parse('2027-01-11T07:00-05:00');
-    server.saveRecord('liveInSignoffs', {...createSignoff({signedAt}), syncState: 'sent'});
+    server.saveRecord('liveInSignoffs', {...buildSignoff({signedAt}), syncState: 'sent'});
 
     await phone.signOff('client-1');
     await phone.waitUntilSynced();

@@ -1,5 +1,5 @@
 import {HOUR_MS, MINUTE_MS} from '../../domain/calendar';
-import {createCaregiver} from '../support/factories';
+import {buildCaregiver} from '../support/factories';
 import {
   captureLog,
   listUploadResults,
@@ -117,7 +117,7 @@ describe.each([
 
 it('keeps events pending when the login now belongs to another caregiver record', async () => {
   const {server, phone, clockInTime} = await startWithQueuedClockIn();
-  server.saveRecord('caregivers', createCaregiver({id: 'caregiver-9'}));
+  server.saveRecord('caregivers', buildCaregiver({id: 'caregiver-9'}));
   server.users.get('user-1').claim = 'caregiver-9';
   phone.connection.token.renewalTime = 0;
 

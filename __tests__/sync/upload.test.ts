@@ -1,5 +1,5 @@
 import {HOUR_MS, MINUTE_MS} from '../../domain/calendar';
-import {createFix} from '../support/factories';
+import {buildFix} from '../support/factories';
 import {COMPLETE_ANSWERS} from '../support/sessionViews';
 import {
   captureLog,
@@ -18,7 +18,7 @@ describe('saving', () => {
     const target = {type: 'in', visitId: 'visit-1', manualVisit: null};
 
     const taps = [1, 2, 3].map(() =>
-      phone.getSession().recordClockEvent(target, createFix(), COMPLETE_ANSWERS),
+      phone.getSession().recordClockEvent(target, buildFix(), COMPLETE_ANSWERS),
     );
     const results = await phone.waitForResult(Promise.all(taps));
     await phone.waitUntilSynced();

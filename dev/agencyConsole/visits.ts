@@ -26,7 +26,7 @@ export interface CompletedVisitOverrides extends Partial<Visit> {
 }
 
 /** Builds a two-hour scheduled visit that starts now, without saving it. */
-export function buildVisit(
+export function buildVisitForParties(
   {caregiver, client}: Omit<VisitParties, 'agency'>,
   overrides: Partial<Visit> = {},
 ): Visit {
@@ -81,7 +81,7 @@ function clockVisit(
  * Builds a visit as the server leaves it after both events, without saving it. Only the summaries
  * exist: `clockEvents` documents would each run a trigger, and no screen reads accepted ones.
  */
-export function buildCompletedVisit(
+export function buildCompletedVisitForParties(
   parties: VisitParties,
   {clockInTime, clockIn, clockOut, ...overrides}: CompletedVisitOverrides = {},
 ): Visit {
@@ -89,7 +89,7 @@ export function buildCompletedVisit(
   const startTime = clockInTime ?? overrides.scheduledStart ?? Date.now() - durationMs - HOUR_MS;
   const endTime = startTime + durationMs;
   const isManual = overrides.source === 'manual';
-  const visit = buildVisit(parties, {
+  const visit = buildVisitForParties(parties, {
     scheduledStart: isManual ? null : startTime,
     scheduledEnd: isManual ? null : endTime,
     ...overrides,
@@ -100,12 +100,12 @@ export function buildCompletedVisit(
   return {...completed, ...overrides};
 }
 
-export function createVisit(...args: Parameters<typeof buildVisit>): Promise<Visit> {
-  return saveRecord('visits', buildVisit(...args));
+export function createVisit(...args: Parameters<typeof buildVisitForParties>): Promise<Visit> {
+  return saveRecord('visits', buildVisitForParties(...args));
 }
 
 export function createCompletedVisit(
-  ...args: Parameters<typeof buildCompletedVisit>
+  ...args: Parameters<typeof buildCompletedVisitForParties>
 ): Promise<Visit> {
-  return saveRecord('visits', buildCompletedVisit(...args));
+  return saveRecord('visits', buildCompletedVisitForParties(...args));
 }

@@ -9,8 +9,8 @@ import {
 } from '../../domain/calendar';
 import type {Visit} from '../../domain/records';
 import {
-  buildCompletedVisit,
-  buildVisit,
+  buildCompletedVisitForParties,
+  buildVisitForParties,
   type CompletedVisitOverrides,
   type VisitParties,
 } from '../agencyConsole';
@@ -83,7 +83,7 @@ export function buildUnworkedVisit(
   state: Visit['state'] = 'scheduled',
 ): Visit {
   const {serviceCode, careNotes} = plan;
-  return buildVisit(plan, {...schedule, serviceCode, careNotes, state});
+  return buildVisitForParties(plan, {...schedule, serviceCode, careNotes, state});
 }
 
 /** `index` varies the times and distances by a repeatable amount, as in a real history. */
@@ -92,7 +92,7 @@ export function buildWorkedVisit(
   index: number,
   overrides: CompletedVisitOverrides = {},
 ): Visit {
-  return buildCompletedVisit(plan, {
+  return buildCompletedVisitForParties(plan, {
     scheduledStart,
     scheduledEnd,
     serviceCode: plan.serviceCode,

@@ -1,7 +1,7 @@
 import {DAY_MS} from '../../../domain/calendar';
 import {PRIOR_WEEK_COUNT} from '../../../domain/payroll';
 import {
-  buildCompletedVisit,
+  buildCompletedVisitForParties,
   createCompletedVisit,
   createSignoff,
   createVisit,
@@ -26,7 +26,10 @@ async function captureHistoryAndHours(app: AppDriver): Promise<void> {
   await saveRecords(
     'visits',
     VISIT_MINUTES.map((durationMinutes, index) =>
-      buildCompletedVisit(parties, {clockInTime: getSceneTime(-24 * (index + 1)), durationMinutes}),
+      buildCompletedVisitForParties(parties, {
+        clockInTime: getSceneTime(-24 * (index + 1)),
+        durationMinutes,
+      }),
     ),
   );
   await createCompletedVisit(
