@@ -22,6 +22,10 @@ export function createFirebaseClients(
   return {
     auth: initializeAuth(app, {persistence}),
     firestore: getFirestore(app),
-    functions: getFunctions(app, FUNCTIONS_REGION),
+    // The SDK recognises a region only if `new URL(region)` throws, and React Native's does not.
+    functions: getFunctions(
+      app,
+      `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
+    ),
   };
 }
