@@ -1,3 +1,4 @@
+import type {MomentZone} from 'moment-timezone';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 export const MINUTE_MS = 60_000;
@@ -15,13 +16,17 @@ function formatUtcDay(time: number): Day {
   return new Date(time).toISOString().slice(0, 10);
 }
 
-/** Avoids a moment object, because History and Hours call this once for every visit. */
-export function getAgencyDay(time: number, timezone: string): Day {
+export function getTimezone(timezone: string): MomentZone {
   const zone = moment.tz.zone(timezone);
   if (zone === null) {
     throw new RangeError(`Unknown timezone: timezone=${timezone}`);
   }
-  return formatUtcDay(time - zone.utcOffset(time) * MINUTE_MS);
+  return zone;
+}
+
+/** Avoids a moment object, because History and Hours call this once for every visit. */
+export function getAgencyDay(time: number, timezone: string): Day {
+  return formatUtcDay(time - getTimezone(timezone).utcOffset(time) * MINUTE_MS);
 }
 
 export function getDayStartTime(day: Day, timezone: string): number {

@@ -10,16 +10,17 @@ import {
   idSchema,
   latitudeSchema,
   longitudeSchema,
+  serviceCodeSchema,
   timeSchema,
   uploadResultSchema,
 } from './fields';
-import {MAX_NOTE_LENGTH, MAX_SERVICE_CODE_LENGTH} from './limits';
+import {MAX_NOTE_LENGTH} from './limits';
 import {accuracySchema, type LocationFix} from './location';
 import type {ClockSummary} from './records';
 
 const manualVisitSchema = z.object({
   clientId: idSchema,
-  serviceCode: z.string().min(1).max(MAX_SERVICE_CODE_LENGTH),
+  serviceCode: serviceCodeSchema,
 });
 export type ManualVisit = z.infer<typeof manualVisitSchema>;
 

@@ -1,19 +1,13 @@
 import {findManualVisitRejection} from './assignment';
-import {getAgencyDay, MINUTE_MS} from './calendar';
+import {getAgencyDay} from './calendar';
 import {getEventFix, summarizeClockEvent, type ClockEvent} from './clockEvent';
 import type {ClockRejectReason, ExceptionCode} from './codes';
+import {MAX_CLOCK_SKEW_MS} from './limits';
 import {assessLocation} from './location';
+import {getAgencyClient, type RecordRead} from './recordRead';
 import type {Agency, Authorization, Client, Visit} from './records';
 import {isWithinClockInWindow} from './visitTiming';
 import {applyClockEvent, createManualVisit, findVisitStateRejection} from './visitTransition';
-
-export const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
-
-/** The outcome of reading one document. `fields` is the content that failed validation. */
-export type RecordRead<Value> =
-  | {status: 'parsed'; record: Value}
-  | {status: 'missing'}
-  | {status: 'invalid'; fields: Record<string, unknown>};
 
 export type UploadedClockEvent = ClockEvent & {uploadAttemptTime: number};
 
@@ -34,11 +28,6 @@ export interface ClockEventRecords {
 export type ClockEventEvaluation =
   | {syncState: 'rejected'; rejectReason: ClockRejectReason}
   | {syncState: 'sent'; distanceM: number | null; exceptionCodes: ExceptionCode[]; visit: Visit};
-
-/** Returns null for another agency's client, whose name and location must not reach the visit. */
-export function getAgencyClient(client: RecordRead<Client>, agencyId: string): Client | null {
-  return client.status === 'parsed' && client.record.agencyId === agencyId ? client.record : null;
-}
 
 function isOwnVisit(visit: RecordRead<Visit>, event: ClockEvent): boolean {
   if (visit.status === 'missing') {

@@ -1,38 +1,29 @@
-export const EXCEPTION_CODES = [
-  'location_unavailable',
-  'client_location_missing',
-  'outside_geofence',
-  'low_accuracy',
-  'mock_location',
-  'outside_window',
-  'visit_marked_missed',
-  'overlapping_visit',
-  'clock_skew',
-  'exception_reason_present',
-] as const;
-export type ExceptionCode = (typeof EXCEPTION_CODES)[number];
+export type ExceptionCode =
+  | 'location_unavailable'
+  | 'client_location_missing'
+  | 'outside_geofence'
+  | 'low_accuracy'
+  | 'mock_location'
+  | 'outside_window'
+  | 'visit_marked_missed'
+  | 'overlapping_visit'
+  | 'clock_skew'
+  | 'exception_reason_present';
 
-export const CLOCK_REJECT_REASONS = [
-  'visit_not_found',
-  'invalid_record',
-  'visit_cancelled',
-  'visit_not_scheduled',
-  'visit_not_in_progress',
-  'visit_already_exists',
-  'unscheduled_not_allowed',
-  'client_not_assigned',
-  'authorization_invalid',
-  'other_visit_in_progress',
-] as const;
-export type ClockRejectReason = (typeof CLOCK_REJECT_REASONS)[number];
+export type ClockRejectReason =
+  | 'visit_not_found'
+  | 'invalid_record'
+  | 'visit_cancelled'
+  | 'visit_not_scheduled'
+  | 'visit_not_in_progress'
+  | 'visit_already_exists'
+  | 'unscheduled_not_allowed'
+  | 'client_not_assigned'
+  | 'authorization_invalid'
+  | 'other_visit_in_progress';
 
-export const SIGNOFF_REJECT_REASONS = [
-  'invalid_record',
-  'not_live_in_client',
-  'day_mismatch',
-  'duplicate_signoff',
-] as const;
-export type SignoffRejectReason = (typeof SIGNOFF_REJECT_REASONS)[number];
+export type SignoffRejectReason =
+  'invalid_record' | 'not_live_in_client' | 'day_mismatch' | 'duplicate_signoff';
 
 /** The phone sets `permission_denied` when the security rules refuse a write. */
 export type RejectReason = ClockRejectReason | SignoffRejectReason | 'permission_denied';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {MAX_ID_LENGTH} from './limits';
+import {MAX_ID_LENGTH, MAX_SERVICE_CODE_LENGTH} from './limits';
 
 interface FirestoreTimestamp {
   toMillis(): number;
@@ -25,6 +25,7 @@ export const idSchema = z
   .max(MAX_ID_LENGTH)
   .refine(id => !/\/|^\.\.?$|^__.*__$/s.test(id));
 
+export const serviceCodeSchema = z.string().min(1).max(MAX_SERVICE_CODE_LENGTH);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 

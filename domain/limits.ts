@@ -1,3 +1,6 @@
+import {MINUTE_MS} from './calendar';
+
+export const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 export const MAX_ID_LENGTH = 128;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_SERVICE_CODE_LENGTH = 128;

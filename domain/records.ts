@@ -6,6 +6,7 @@ import {
   idSchema,
   latitudeSchema,
   longitudeSchema,
+  serviceCodeSchema,
   timeSchema,
 } from './fields';
 
@@ -50,7 +51,7 @@ export type Client = z.infer<typeof clientSchema>;
 export const authorizationSchema = z.object({
   id: idSchema,
   clientId: idSchema,
-  serviceCode: z.string().min(1),
+  serviceCode: serviceCodeSchema,
   serviceName: z.string(),
   validFrom: daySchema,
   validTo: daySchema,
@@ -58,7 +59,7 @@ export const authorizationSchema = z.object({
 export type Authorization = z.infer<typeof authorizationSchema>;
 
 /** Reasons and codes are read as plain strings, so that a newer server's values hide no visit. */
-export const clockSummarySchema = z.object({
+const clockSummarySchema = z.object({
   deviceTime: timeSchema,
   lat: defaultToNull(z.number()),
   lng: defaultToNull(z.number()),

@@ -3,6 +3,7 @@ import {isClockEntry, isSignoffEntry, type QueueEntry, type SignoffEntry} from '
 import type {ClockSummary, Visit} from './records';
 import {createManualVisit} from './visitTransition';
 import {createVisitViewFactory, type ClientRecords, type VisitView} from './visitView';
+import {isWorkedVisit} from './voidedVisit';
 
 /** The rejected events of one visit. */
 export interface RejectedVisit {
@@ -14,6 +15,8 @@ export interface RejectedVisit {
   time: number;
   clockIn: ClockSummary | null;
   clockOut: ClockSummary | null;
+  /** Whether the visit was completed by other means, and so counts in Hours. */
+  isCompleted: boolean;
   /** The queue entries whose notice the caregiver has not dismissed. */
   noticeEntryIds: string[];
 }
@@ -34,7 +37,7 @@ interface RejectionRecords extends ClientRecords {
 function listRejectedEvents(
   entries: QueueEntry[],
   documents: ClockEventDocument[],
-  visits: Visit[],
+  visitsById: Map<string, Visit>,
 ): RejectedEvent[] {
   const localEvents = entries.filter(isClockEntry).map(entry => ({
     event: entry.record,
@@ -47,7 +50,6 @@ function listRejectedEvents(
   const remoteDocuments = documents
     .filter(event => !localIds.has(event.id))
     .sort((first, second) => first.deviceTime - second.deviceTime);
-  const visitsById = new Map(visits.map(visit => [visit.id, visit]));
   const remoteEvents = remoteDocuments.map(event => ({
     event,
     rejectReason: event.rejectReason,
@@ -60,16 +62,27 @@ function listRejectedEvents(
   return [...localEvents, ...remoteEvents];
 }
 
+/** True for the event of a voided visit that the agency has restored. */
+function isCountedEvent({id}: ClockEvent, visit: Visit | undefined): boolean {
+  return (
+    visit !== undefined &&
+    isWorkedVisit(visit) &&
+    (id === visit.clockInId || id === visit.clockOutId)
+  );
+}
+
 export function buildRejectedVisits(
   visits: Visit[],
   entries: QueueEntry[],
   records: RejectionRecords,
 ): RejectedVisit[] {
   const createView = createVisitViewFactory(records);
+  const visitsById = new Map(visits.map(visit => [visit.id, visit]));
   const rejectedVisits = new Map<string, RejectedVisit>();
-  for (const rejected of listRejectedEvents(entries, records.rejectedEvents, visits)) {
+  for (const rejected of listRejectedEvents(entries, records.rejectedEvents, visitsById)) {
     const {event, rejectReason} = rejected;
-    if (rejectReason === null) {
+    const currentVisit = visitsById.get(event.visitId);
+    if (rejectReason === null || isCountedEvent(event, currentVisit)) {
       continue;
     }
     const rejectedVisit = rejectedVisits.get(event.visitId) ?? {
@@ -77,8 +90,10 @@ export function buildRejectedVisits(
       visit: rejected.visit && createView(rejected.visit),
       rejectReason,
       time: event.deviceTime,
-      clockIn: null,
+      // A rejected clock-out is shown with the clock-in that was accepted before it.
+      clockIn: event.type === 'out' ? (rejected.visit?.clockInSummary ?? null) : null,
       clockOut: null,
+      isCompleted: currentVisit?.state === 'completed',
       noticeEntryIds: [],
     };
     const summaryField = event.type === 'in' ? 'clockIn' : 'clockOut';

@@ -11,9 +11,9 @@ export interface Schedule {
   sections: DaySection<VisitView>[];
 }
 
-/** An open visit is always current, so that Clock Out stays reachable. */
-export function isCurrentVisit(visit: Visit, todayStartTime: number): boolean {
-  return visit.state === 'in_progress' || getVisitLatestTime(visit) >= todayStartTime;
+/** Returns whether `visit` reaches `startTime`. An open one does, so that Clock Out stays reachable. */
+export function isCurrentVisit(visit: Visit, startTime: number): boolean {
+  return visit.state === 'in_progress' || getVisitLatestTime(visit) >= startTime;
 }
 
 function getScheduleTime(visit: Visit): number {

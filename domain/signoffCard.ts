@@ -18,7 +18,7 @@ export interface SignoffCard {
   pastDays: {day: Day; status: SignoffStatus}[];
 }
 
-interface SignoffRecords {
+interface CardRecords {
   caregiver: Caregiver;
   clients: Client[];
   signoffs: SignoffDocument[];
@@ -52,7 +52,7 @@ function mergeSignoffs(documents: SignoffDocument[], entries: QueueEntry[]): Sig
 }
 
 export function buildSignoffCards(
-  records: SignoffRecords,
+  records: CardRecords,
   entries: QueueEntry[],
   today: Day,
 ): SignoffCard[] {

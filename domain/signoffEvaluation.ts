@@ -1,7 +1,8 @@
 import {isLiveInCaregiver} from './assignment';
 import {getAgencyDay} from './calendar';
-import {getAgencyClient, MAX_CLOCK_SKEW_MS, type RecordRead} from './clockEventEvaluation';
 import type {SignoffRejectReason} from './codes';
+import {MAX_CLOCK_SKEW_MS} from './limits';
+import {getAgencyClient, type RecordRead} from './recordRead';
 import type {Agency, Caregiver, Client} from './records';
 import type {Signoff} from './signoff';
 

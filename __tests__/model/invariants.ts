@@ -96,7 +96,15 @@ function checkRejections(scenario, {rejectedVisits, entries}, caregiverId) {
   const expectedNoticeIds = rejections
     .filter(({rejectReason}) => rejectReason !== 'duplicate_signoff')
     .map(({id}) => id);
-  expect({unexplainedRejections, noticeIds: noticeIds.sort()}).toEqual({
+  // An accepted event gets a notice too if the agency voids its visit afterwards.
+  const voidableIds = scenario.server
+    .listUploads()
+    .filter(({syncState, visitId}) => syncState === 'sent' && scenario.changedVisitIds.has(visitId))
+    .map(({id}) => id);
+  expect({
+    unexplainedRejections,
+    noticeIds: noticeIds.filter(id => !voidableIds.includes(id)).sort(),
+  }).toEqual({
     unexplainedRejections: [],
     noticeIds: expectedNoticeIds.sort(),
   });

@@ -10,6 +10,7 @@ const range = {startTime: 0, endTime: 1};
 const ARGUMENTS_BY_FUNCTION = {
   createAuthorizationQuery: ['client-1'],
   createClientQueries: [caregiver],
+  createEarlyCompletedVisitQuery: [caregiver, 0],
   createOpenVisitQuery: [caregiver],
   createRejectedEventQuery: [caregiver, range],
   createSignoffQuery: [caregiver, '2027-01-05'],

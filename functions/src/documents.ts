@@ -7,7 +7,7 @@ import type {
 } from 'firebase-admin/firestore';
 import {logger} from 'firebase-functions/logger';
 import type * as z from 'zod';
-import type {RecordRead} from '../../domain/clockEventEvaluation';
+import type {RecordRead} from '../../domain/recordRead';
 import type {CollectionName} from '../../domain/firebaseContract';
 
 export function getCollection(firestore: Firestore, name: CollectionName): CollectionReference {

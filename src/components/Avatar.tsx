@@ -17,7 +17,8 @@ function getInitials(name: string): string {
     .trim()
     .split(/\s+/)
     .map(([firstLetter = '']) => firstLetter);
-  return [letters.shift(), letters.pop()].join('').toUpperCase();
+  const [firstInitial = '', ...otherInitials] = letters;
+  return (firstInitial + (otherInitials.at(-1) ?? '')).toUpperCase();
 }
 
 export function Avatar({name, icon = 'person', tone = 'info'}: AvatarProps): ReactElement {

@@ -1,9 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, spacing, useTheme, type Tone} from '../theme';
 import {AppText} from './AppText';
-import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 
 interface EmptyStateProps {
@@ -35,31 +33,6 @@ export function EmptyState({
       </AppText>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
-  );
-}
-
-interface LoadFailedStateProps {
-  onRetry: () => void;
-  isRetrying?: boolean;
-}
-
-export function LoadFailedState({onRetry, isRetrying}: LoadFailedStateProps): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <EmptyState
-      icon="cloud-off"
-      tone="warning"
-      title={t('common.loadFailedTitle')}
-      body={t('common.loadFailedBody')}
-      actions={
-        <Button
-          label={t('common.tryAgain')}
-          icon="refresh"
-          isLoading={isRetrying}
-          onPress={onRetry}
-        />
-      }
-    />
   );
 }
 

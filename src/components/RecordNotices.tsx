@@ -1,13 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRecords, useUnreadableCount} from '../hooks/useSession';
-import {CallAgencyButton} from './CallAgencyButton';
+import {useUnreadableCount} from '../hooks/useSession';
+import {CallOwnAgencyButton} from './CallOwnAgencyButton';
 import {Notice} from './Notice';
-
-/** "Call agency" for the signed-in caregiver's agency. */
-export function CallOwnAgencyButton(): ReactElement {
-  return <CallAgencyButton phoneNumber={useRecords(records => records.agency.phoneNumber)} />;
-}
 
 export function InvalidRecordsNotice({count}: {count: number}): ReactElement | null {
   const {t} = useTranslation();

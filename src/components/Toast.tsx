@@ -1,31 +1,31 @@
 import {
-  createContext,
   useCallback,
-  useContext,
   useEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
 } from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FullWindowOverlay} from 'react-native-screens';
+import {ToastContext, type ShowToast, type ToastKind} from '../hooks/useToast';
 import {radius, sizes, spacing, useTheme} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 
 const TOAST_DURATION_MS = 5000;
 
-type ToastKind = 'success' | 'error';
-type ShowToast = (message: string, kind?: ToastKind) => void;
-
-const ToastContext = createContext<ShowToast | null>(null);
-
-export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (showToast === null) {
-    throw new Error('useToast requires a ToastProvider ancestor');
+/** iOS presents a modal above the root view, so a toast needs a layer above the whole window. */
+function TopLayer({children}: PropsWithChildren): ReactNode {
+  if (Platform.OS !== 'ios') {
+    return children;
   }
-  return showToast;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
 }
 
 export function ToastProvider({children}: PropsWithChildren): ReactElement {
@@ -52,18 +52,23 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.overlay, {bottom}]}>
-          <View
-            accessible
-            role="alert"
-            style={[styles.toast, {backgroundColor: colors.text, boxShadow: shadows.floating}]}
-          >
-            <Icon name={toast.kind === 'success' ? 'check-circle' : 'error'} color={colors.card} />
-            <AppText variant="strong" style={{color: colors.card}}>
-              {toast.message}
-            </AppText>
+        <TopLayer>
+          <View style={[styles.overlay, {bottom}]}>
+            <View
+              accessible
+              role="alert"
+              style={[styles.toast, {backgroundColor: colors.text, boxShadow: shadows.floating}]}
+            >
+              <Icon
+                name={toast.kind === 'success' ? 'check-circle' : 'error'}
+                color={colors.card}
+              />
+              <AppText variant="strong" style={{color: colors.card}}>
+                {toast.message}
+              </AppText>
+            </View>
           </View>
-        </View>
+        </TopLayer>
       )}
     </ToastContext>
   );

@@ -1,10 +1,15 @@
 import type {TFunction} from 'i18next';
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
-import {DAY_MS, MINUTE_MS} from '../../domain/calendar';
+import {DAY_MS, getTimezone, MINUTE_MS} from '../../domain/calendar';
 
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
 const MAX_FEET = 1000;
+
+const RELATIVE_DAY_KEYS = new Map<number, `format.${'yesterday' | 'today' | 'tomorrow'}`>([
+  [-1, 'format.yesterday'],
+  [0, 'format.today'],
+  [1, 'format.tomorrow'],
+]);
 
 /** A `time` is in epoch milliseconds, and a `day` is YYYY-MM-DD in the agency timezone. */
 export interface Formatters {
@@ -62,10 +67,7 @@ function formatDigits(date: Date): string {
  * row, and this avoids a moment object for each.
  */
 export function createFormatters(t: TFunction, timezone: string): Formatters {
-  const zone = moment.tz.zone(timezone);
-  if (zone === null) {
-    throw new Error(`Cannot create formatters: unknown timezone=${timezone}`);
-  }
+  const zone = getTimezone(timezone);
   const weekdays = t('format.weekdays').split(' ');
   const shortWeekdays = t('format.shortWeekdays').split(' ');
   const months = t('format.months').split(' ');
@@ -120,7 +122,7 @@ export function createFormatters(t: TFunction, timezone: string): Formatters {
   function formatRelativeDay(day: string, today: string): string {
     const date = new Date(day);
     const dayOffset = getDayNumber(date) - getDayNumber(new Date(today));
-    const key = (['format.yesterday', 'format.today', 'format.tomorrow'] as const)[dayOffset + 1];
+    const key = RELATIVE_DAY_KEYS.get(dayOffset);
     return key ? `${t(key)} · ${formatFullDate(date)}` : formatFullDate(date);
   }
 

@@ -15,7 +15,13 @@ export function describeRejection(t: TFunction, rejectReason: string | null): st
   return t(`outcomes.rejection.${findMessageKey(outcomes.rejection, rejectReason) ?? 'unknown'}`);
 }
 
-export function describeRejectionNextStep(t: TFunction, {clockOut}: RejectedVisit): string {
+export function describeRejectionNextStep(
+  t: TFunction,
+  {clockOut, isCompleted}: RejectedVisit,
+): string {
+  if (isCompleted) {
+    return t('outcomes.rejectedCompletedNextStep');
+  }
   return t(clockOut ? 'outcomes.rejectedNextStep' : 'outcomes.rejectedMidVisitNextStep');
 }
 

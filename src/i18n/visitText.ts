@@ -12,7 +12,10 @@ export function getServiceName(visit: VisitView): string {
   return visit.serviceName ?? visit.serviceCode;
 }
 
-export function formatServiceWithCode({serviceName, serviceCode}: VisitView): string {
+export function formatServiceWithCode({
+  serviceName,
+  serviceCode,
+}: Pick<VisitView, 'serviceName' | 'serviceCode'>): string {
   return serviceName === null ? serviceCode : `${serviceName} · ${serviceCode}`;
 }
 

@@ -56,25 +56,27 @@ export async function loadRecordStore(
     loadPastVisits,
     getCurrentRecords: state.getState,
 
-    async updateRecords(getChanges) {
+    async loadVisits() {
       await loadPastVisits();
-      const {currentVisits, pastVisits, ...otherRecords} = state.getState();
-      const cachedRecords = {...otherRecords, visits: [...(pastVisits ?? []), ...currentVisits]};
-      const {visits, ...changedRecords} = {...cachedRecords, ...getChanges(cachedRecords)};
+      const {pastVisits, currentVisits} = state.getState();
+      return [...(pastVisits ?? []), ...currentVisits];
+    },
 
+    async updateRecords({visits, ...changes}) {
+      const changedState = {...state.getState(), ...changes};
       const todayStartTime = getRelativeDayStartTime(
         clock.getTime(),
         0,
-        changedRecords.agency.timezone,
+        changedState.agency.timezone,
       );
       const records = {
-        ...changedRecords,
+        ...changedState,
         currentVisits: visits.filter(visit => isCurrentVisit(visit, todayStartTime)),
+        pastVisits: visits.filter(visit => !isCurrentVisit(visit, todayStartTime)),
       };
-      const newPastVisits = visits.filter(visit => !isCurrentVisit(visit, todayStartTime));
       // The screens get the records first, so that a full disk does not hide a schedule change.
-      state.setState({...records, pastVisits: newPastVisits});
-      await storage.saveRecords(records, newPastVisits);
+      state.setState(records);
+      await storage.saveRecords(records);
     },
   };
 }

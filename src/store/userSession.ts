@@ -5,7 +5,7 @@ import type {Account, SessionEndReason} from '../services/storage/accountStorage
 import {createCacheStorage} from '../services/storage/cacheStorage';
 import type {EncryptedStorage} from '../services/storage/encryptedStorage';
 import {createQueueStorage} from '../services/storage/queueStorage';
-import {isStaleCopy} from '../services/sync/refreshRecords';
+import {isHistoryStale} from '../services/sync/refreshRecords';
 import {createSyncLoop, type SyncLoop, type SyncStatus} from '../services/sync/syncLoop';
 import {createUserRequests} from '../services/userRequests';
 import {createEventRecorder, type EventRecorder} from './eventRecorder';
@@ -73,7 +73,7 @@ export async function openUserSession(
     async loadHistory() {
       // A running sync may be fetching the history already.
       await Promise.all([records.loadPastVisits(), syncLoop.waitUntilIdle()]);
-      if (isStaleCopy(records.state.getState().historyUpdatedAt, clock.getTime())) {
+      if (isHistoryStale(records.state.getState().historyUpdatedAt, clock.getTime())) {
         await syncLoop.requestSync(['history']);
       }
     },

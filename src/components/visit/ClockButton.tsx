@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ClockType} from '../../../domain/clockEvent';
 import {Button} from '../Button';
-import {CLOCK_ICONS} from './ClockEventsCard';
+import {CLOCK_ICONS} from './visitStatus';
 
 export function ClockButton({type, visitId}: {type: ClockType; visitId: string}): ReactElement {
   const {t} = useTranslation();

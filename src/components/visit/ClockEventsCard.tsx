@@ -10,8 +10,7 @@ import {AppText} from '../AppText';
 import {Avatar} from '../Avatar';
 import {Card, Divider} from '../Card';
 import {contentStyles} from '../contentStyles';
-
-export const CLOCK_ICONS = {in: 'login', out: 'logout'} as const;
+import {CLOCK_ICONS} from './visitStatus';
 
 function EventDetails({summary}: {summary: ClockSummary}): ReactElement[] {
   const {t} = useTranslation();

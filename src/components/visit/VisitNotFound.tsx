@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {CallOwnAgencyButton} from '../CallOwnAgencyButton';
 import {EmptyState} from '../EmptyState';
-import {CallOwnAgencyButton} from '../RecordNotices';
 
 export function VisitNotFound(): ReactElement {
   const {t} = useTranslation();

@@ -2,6 +2,8 @@ import type {TFunction} from 'i18next';
 import type {Visit} from '../../../domain/records';
 import type {Status} from '../StatusBadge';
 
+export const CLOCK_ICONS = {in: 'login', out: 'logout'} as const;
+
 export const STATUS_STYLES = {
   scheduled: {tone: 'info', icon: 'event'},
   in_progress: {tone: 'success', icon: 'timer'},

@@ -1,39 +1,15 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ClockBlocker} from '../../../domain/clockAttempt';
-import {Button} from '../../components/Button';
-import {CallAgencyButton} from '../../components/CallAgencyButton';
+import {CallOwnAgencyButton} from '../../components/CallOwnAgencyButton';
 import {Notice} from '../../components/Notice';
-import {useRecords} from '../../hooks/useSession';
+import {OpenVisitNotice} from '../../components/visit/OpenVisitNotice';
 
-/** Says why no event can be recorded, and offers the way on. */
+/** Says why no event can be recorded, and what to do next. */
 export function BlockerNotice({blocker}: {blocker: ClockBlocker}): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const phoneNumber = useRecords(records => records.agency.phoneNumber);
-
   if (blocker.reason === 'other_visit_in_progress') {
-    const {id: visitId, clientName} = blocker.openVisit;
-    return (
-      <Notice
-        isAnnounced
-        tone="warning"
-        icon="timer"
-        title={t('common.clockOutFirst', {client: clientName ?? t('clock.otherVisit')})}
-        body={t('clock.oneOpenVisit')}
-        actions={
-          <Button
-            variant="secondary"
-            label={t('clock.goToOpenVisit')}
-            onPress={() => {
-              navigation.dispatch(StackActions.popToTop());
-              navigation.navigate('VisitDetail', {visitId});
-            }}
-          />
-        }
-      />
-    );
+    return <OpenVisitNotice openVisit={blocker.openVisit} />;
   }
   return (
     <Notice
@@ -42,7 +18,7 @@ export function BlockerNotice({blocker}: {blocker: ClockBlocker}): ReactElement 
       icon="block"
       title={t(`clock.blocked.${blocker.reason}`)}
       body={t('clock.blockedNextStep')}
-      actions={<CallAgencyButton phoneNumber={phoneNumber} />}
+      actions={<CallOwnAgencyButton />}
     />
   );
 }

@@ -14,11 +14,11 @@ import type {VisitView} from '../../../domain/visitView';
 import {Button} from '../../components/Button';
 import {FieldError} from '../../components/FieldFrame';
 import {Sheet} from '../../components/Sheet';
-import {useToast} from '../../components/Toast';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLocationFix} from '../../hooks/useLocationFix';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useRecords, useSession} from '../../hooks/useSession';
+import {useToast} from '../../hooks/useToast';
 import {getClientName} from '../../i18n/visitText';
 import {ClockQuestions} from './ClockQuestions';
 import {DiscardNotePrompt} from './DiscardNotePrompt';
@@ -118,22 +118,24 @@ export function ClockSheet({
   );
 
   return (
-    <Sheet
-      title={t(`clock.title.${target.type}`)}
-      subtitle={`${getClientName(t, visit)} · ${formatTime(time)}`}
-      onClose={navigation.goBack}
-      footer={footer}
-      scrollRef={scrollRef}
-    >
-      <LocationPanel
-        type={target.type}
-        visit={visit}
-        location={location}
-        requirements={requirements}
+    <>
+      <Sheet
+        title={t(`clock.title.${target.type}`)}
+        subtitle={`${getClientName(t, visit)} · ${formatTime(time)}`}
+        onClose={navigation.goBack}
+        footer={footer}
+        scrollRef={scrollRef}
       >
-        <ClockQuestions control={control} visit={visit} requirements={requirements} time={time} />
-      </LocationPanel>
+        <LocationPanel
+          type={target.type}
+          visit={visit}
+          location={location}
+          requirements={requirements}
+        >
+          <ClockQuestions control={control} visit={visit} requirements={requirements} time={time} />
+        </LocationPanel>
+      </Sheet>
       <DiscardNotePrompt control={control} isEnabled={!isSaved} />
-    </Sheet>
+    </>
   );
 }

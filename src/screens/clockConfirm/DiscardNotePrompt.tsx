@@ -2,17 +2,21 @@ import {useNavigation, usePreventRemove, type NavigationAction} from '@react-nav
 import {useState, type ReactElement} from 'react';
 import {useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import type {ClockAnswers} from '../../../domain/clockAnswers';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {ModalSheet} from '../../components/Sheet';
+import {Sheet} from '../../components/Sheet';
 
 interface DiscardNotePromptProps {
   control: Control<ClockAnswers>;
   isEnabled: boolean;
 }
 
-/** Asks before the screen closes with a typed note that is not saved. */
+/**
+ * Asks before the screen closes with a typed note that is not saved. It is no Modal, because
+ * leaving would then dismiss two native modals at once on iOS.
+ */
 export function DiscardNotePrompt({
   control,
   isEnabled,
@@ -21,27 +25,32 @@ export function DiscardNotePrompt({
   const navigation = useNavigation();
   const note = useWatch({control, name: 'note'});
   const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isEnabled && note.trim() !== '', ({data}) => setPreventedAction(data.action));
+  usePreventRemove(isEnabled && note.trim() !== '', ({data}) => {
+    Keyboard.dismiss();
+    setPreventedAction(data.action);
+  });
 
   if (preventedAction === null) {
     return null;
   }
   return (
-    <ModalSheet
-      title={t('clock.discard.title')}
-      onClose={() => setPreventedAction(null)}
-      footer={
-        <>
-          <Button label={t('clock.discard.stay')} onPress={() => setPreventedAction(null)} />
-          <Button
-            variant="danger"
-            label={t('clock.discard.leave')}
-            onPress={() => navigation.dispatch(preventedAction)}
-          />
-        </>
-      }
-    >
-      <AppText>{t('clock.discard.body')}</AppText>
-    </ModalSheet>
+    <View aria-modal style={StyleSheet.absoluteFill}>
+      <Sheet
+        title={t('clock.discard.title')}
+        onClose={() => setPreventedAction(null)}
+        footer={
+          <>
+            <Button label={t('clock.discard.stay')} onPress={() => setPreventedAction(null)} />
+            <Button
+              variant="danger"
+              label={t('clock.discard.leave')}
+              onPress={() => navigation.dispatch(preventedAction)}
+            />
+          </>
+        }
+      >
+        <AppText>{t('clock.discard.body')}</AppText>
+      </Sheet>
+    </View>
   );
 }

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import type {ClockType} from '../../../domain/clockEvent';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
-import {useToast} from '../../components/Toast';
 import {useRuntime} from '../../hooks/useRuntime';
+import {useToast} from '../../hooks/useToast';
 import type {LocationProblem} from '../../services/device/types';
 import {logError} from '../../services/logger';
 

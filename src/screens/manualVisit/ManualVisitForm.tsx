@@ -5,13 +5,14 @@ import {listAuthorizedServices} from '../../../domain/assignment';
 import type {ManualVisit} from '../../../domain/clockEvent';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {CallAgencyButton} from '../../components/CallAgencyButton';
+import {CallOwnAgencyButton} from '../../components/CallOwnAgencyButton';
 import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {SelectField, type SelectOption} from '../../components/SelectField';
 import {StackScreen} from '../../components/StackScreen';
 import {useAgencyDay} from '../../hooks/useCurrentTime';
 import {useRecords} from '../../hooks/useSession';
+import {formatServiceWithCode} from '../../i18n/visitText';
 
 interface ManualVisitChoices {
   clientId: string | null;
@@ -34,25 +35,32 @@ export function ManualVisitForm({
   const today = useAgencyDay();
   const clients = useRecords(records => records.clients);
   const authorizations = useRecords(records => records.authorizations);
-  const phoneNumber = useRecords(records => records.agency.phoneNumber);
-  const {control, formState, handleSubmit} = useForm<ManualVisitChoices>({
+  const {control, handleSubmit} = useForm<ManualVisitChoices>({
     defaultValues: {clientId: null, serviceCode: null},
   });
-  const clientField = useController({control, name: 'clientId'}).field;
-  const serviceField = useController({control, name: 'serviceCode'}).field;
 
   const clientOptions = clients
     .map(client => ({value: client.id, label: client.displayName}))
     .sort((first, second) => first.label.localeCompare(second.label));
-  const clientId = resolveChoice(clientOptions, clientField.value);
-  const serviceOptions = (
-    clientId === null ? [] : listAuthorizedServices(authorizations, clientId, today)
-  ).map(({serviceCode, serviceName}) => ({
-    value: serviceCode,
-    label: `${serviceName} · ${serviceCode}`,
+  const clientChoice = useController({
+    control,
+    name: 'clientId',
+    rules: {validate: value => resolveChoice(clientOptions, value) !== null},
+  });
+  const clientId = resolveChoice(clientOptions, clientChoice.field.value);
+
+  const services = clientId === null ? [] : listAuthorizedServices(authorizations, clientId, today);
+  const serviceOptions = services.map(service => ({
+    value: service.serviceCode,
+    label: formatServiceWithCode(service),
   }));
-  const serviceCode = resolveChoice(serviceOptions, serviceField.value);
-  const hasNoService = clientId !== null && serviceOptions.length === 0;
+  const serviceChoice = useController({
+    control,
+    name: 'serviceCode',
+    rules: {validate: value => clientId === null || resolveChoice(serviceOptions, value) !== null},
+  });
+  const serviceCode = resolveChoice(serviceOptions, serviceChoice.field.value);
+  const hasNoService = clientId !== null && services.length === 0;
 
   const submitChoices = handleSubmit(() => {
     if (clientId !== null && serviceCode !== null) {
@@ -79,9 +87,11 @@ export function ManualVisitForm({
           placeholder={clientOptions.length > 1 ? t('manual.chooseClient') : undefined}
           options={clientOptions}
           value={clientId}
-          onChange={clientField.onChange}
+          onChange={clientChoice.field.onChange}
           error={
-            formState.isSubmitted && clientId === null ? t('manual.clientRequired') : undefined
+            clientChoice.fieldState.invalid && clientId === null
+              ? t('manual.clientRequired')
+              : undefined
           }
         />
         {serviceOptions.length > 0 && (
@@ -90,9 +100,9 @@ export function ManualVisitForm({
             placeholder={serviceOptions.length > 1 ? t('manual.chooseService') : undefined}
             options={serviceOptions}
             value={serviceCode}
-            onChange={serviceField.onChange}
+            onChange={serviceChoice.field.onChange}
             error={
-              formState.isSubmitted && serviceCode === null
+              serviceChoice.fieldState.invalid && serviceCode === null
                 ? t('manual.serviceRequired')
                 : undefined
             }
@@ -105,7 +115,7 @@ export function ManualVisitForm({
             icon="block"
             title={t('manual.noService.title')}
             body={t('manual.noService.body')}
-            actions={<CallAgencyButton phoneNumber={phoneNumber} />}
+            actions={<CallOwnAgencyButton />}
           />
         )}
       </Card>

@@ -1,14 +1,13 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {findOpenVisit} from '../../../domain/visitView';
-import {CallAgencyButton} from '../../components/CallAgencyButton';
-import {Card} from '../../components/Card';
+import {CallOwnAgencyButton} from '../../components/CallOwnAgencyButton';
 import {EmptyState} from '../../components/EmptyState';
 import {StackScreen} from '../../components/StackScreen';
+import {OpenVisitNotice} from '../../components/visit/OpenVisitNotice';
 import {useRecords, useSession} from '../../hooks/useSession';
 import {useCurrentVisits} from '../../hooks/useVisits';
 import type {RootScreenProps} from '../../navigation/types';
-import {BlockerNotice} from '../clockConfirm/BlockerNotice';
 import {ManualVisitForm} from './ManualVisitForm';
 
 export function ManualVisitScreen({navigation}: RootScreenProps<'ManualVisit'>): ReactElement {
@@ -30,7 +29,7 @@ export function ManualVisitScreen({navigation}: RootScreenProps<'ManualVisit'>):
           icon={agency.allowUnscheduled ? 'person-off' : 'event-busy'}
           title={t(`manual.${problem}.title`)}
           body={t(`manual.${problem}.body`)}
-          actions={<CallAgencyButton phoneNumber={agency.phoneNumber} />}
+          actions={<CallOwnAgencyButton />}
         />
       </StackScreen>
     );
@@ -38,9 +37,7 @@ export function ManualVisitScreen({navigation}: RootScreenProps<'ManualVisit'>):
   if (openVisit !== null) {
     return (
       <StackScreen title={t('manual.title')}>
-        <Card>
-          <BlockerNotice blocker={{reason: 'other_visit_in_progress', openVisit}} />
-        </Card>
+        <OpenVisitNotice openVisit={openVisit} />{' '}
       </StackScreen>
     );
   }

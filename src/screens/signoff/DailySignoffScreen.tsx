@@ -3,14 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import {buildSignoffCards} from '../../../domain/signoffCard';
+import {AppText} from '../../components/AppText';
 import {contentStyles} from '../../components/contentStyles';
-import {EmptyState, LoadFailedState} from '../../components/EmptyState';
+import {EmptyState} from '../../components/EmptyState';
 import {ListSkeleton} from '../../components/ListSkeleton';
+import {LoadFailedState} from '../../components/LoadFailedState';
 import {TabScreen} from '../../components/TabScreen';
-import {useRefresh} from '../../components/useRefresh';
 import {useTabScrollProps} from '../../components/useTabScrollProps';
 import {useAgencyDay} from '../../hooks/useCurrentTime';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useLastUpdated} from '../../hooks/useLastUpdated';
+import {useRefresh} from '../../hooks/useRefresh';
 import {useQueueEntries, useRecords, useSyncStatus} from '../../hooks/useSession';
 import {SignoffClientCard} from './SignoffClientCard';
 import {SignoffSheet} from './SignoffSheet';
@@ -23,6 +26,7 @@ export function DailySignoffScreen(): ReactElement {
   const isLoaded = useRecords(records => records.updatedAt !== null);
   const hasFailed = useSyncStatus(status => status.hasFailed);
   const today = useAgencyDay();
+  const lastUpdated = useLastUpdated();
   const entries = useQueueEntries();
   const signoffRecords = useRecords(
     useShallow(({caregiver, clients, signoffs}) => ({caregiver, clients, signoffs})),
@@ -49,6 +53,9 @@ export function DailySignoffScreen(): ReactElement {
     }
     return (
       <View style={contentStyles.stack}>
+        <AppText role="heading" variant="overline" tone="neutral">
+          {formatLongDay(today)}
+        </AppText>
         {cards.map(card => (
           <SignoffClientCard
             key={card.client.id}
@@ -61,7 +68,7 @@ export function DailySignoffScreen(): ReactElement {
   }
 
   return (
-    <TabScreen title={t('signoff.title')} subtitle={formatLongDay(today)}>
+    <TabScreen title={t('signoff.title')} subtitle={lastUpdated}>
       <ScrollView {...scrollProps}>{renderContent()}</ScrollView>
       {confirmingCard && (
         <SignoffSheet

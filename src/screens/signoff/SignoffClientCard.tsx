@@ -5,12 +5,11 @@ import {canSignOff, type SignoffCard} from '../../../domain/signoffCard';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
-import {CallAgencyButton} from '../../components/CallAgencyButton';
+import {CallOwnAgencyButton} from '../../components/CallOwnAgencyButton';
 import {Card, Divider} from '../../components/Card';
 import {contentStyles} from '../../components/contentStyles';
 import {Notice} from '../../components/Notice';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useRecords} from '../../hooks/useSession';
 import {describeRejection} from '../../i18n/outcomeText';
 import {PastDays} from './PastDays';
 
@@ -25,7 +24,6 @@ export function SignoffClientCard({
 }: SignoffClientCardProps): ReactElement {
   const {t} = useTranslation();
   const {formatTime} = useFormatters();
-  const phoneNumber = useRecords(records => records.agency.phoneNumber);
   const isUnsigned = canSignOff(today);
   return (
     <Card>
@@ -55,7 +53,7 @@ export function SignoffClientCard({
             describeRejection(t, today.rejectReason ?? 'unknown'),
             t('outcomes.rejectedSignoffNextStep'),
           ]}
-          actions={<CallAgencyButton phoneNumber={phoneNumber} />}
+          actions={<CallOwnAgencyButton />}
         />
       )}
       {isUnsigned && (

@@ -9,11 +9,11 @@ import {LocationProgress} from '../../components/location/LocationProgress';
 import {RetakenNotice} from '../../components/location/RetakenNotice';
 import {Notice} from '../../components/Notice';
 import {ModalSheet} from '../../components/Sheet';
-import {useToast} from '../../components/Toast';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLocationFix} from '../../hooks/useLocationFix';
 import {useRuntime} from '../../hooks/useRuntime';
 import {useSession} from '../../hooks/useSession';
+import {useToast} from '../../hooks/useToast';
 
 interface SignoffSheetProps {
   client: Client;

@@ -5,10 +5,10 @@ import {getNextClockType} from '../../../domain/clockAttempt';
 import type {VisitView} from '../../../domain/visitView';
 import {MapTile} from '../../assets/MapTile';
 import {AppText} from '../../components/AppText';
+import {CallOwnAgencyButton} from '../../components/CallOwnAgencyButton';
 import {Card} from '../../components/Card';
 import {contentStyles} from '../../components/contentStyles';
 import {Notice} from '../../components/Notice';
-import {CallOwnAgencyButton} from '../../components/RecordNotices';
 import {StatusBadge} from '../../components/StatusBadge';
 import {getStatus} from '../../components/visit/visitStatus';
 import {getClientName} from '../../i18n/visitText';
@@ -40,6 +40,7 @@ export function ClientCard({visit}: {visit: VisitView}): ReactElement {
         <Notice
           tone="info"
           icon="info"
+          // Without a name, the heading above says that the details are unavailable.
           title={t(visit.clientName ? 'common.clientUnavailable' : 'visit.addressUnavailableTitle')}
           body={t('visit.addressUnavailableBody')}
           actions={<CallOwnAgencyButton />}

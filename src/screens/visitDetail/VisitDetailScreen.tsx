@@ -3,12 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {getNextClockType} from '../../../domain/clockAttempt';
 import {findOpenVisit, type VisitView} from '../../../domain/visitView';
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Notice} from '../../components/Notice';
 import {StackScreen} from '../../components/StackScreen';
 import {ClockButton} from '../../components/visit/ClockButton';
 import {ClockEventsCard} from '../../components/visit/ClockEventsCard';
+import {OpenVisitNotice} from '../../components/visit/OpenVisitNotice';
 import {VisitNotFound} from '../../components/visit/VisitNotFound';
 import {useAllVisits, useCurrentVisits} from '../../hooks/useVisits';
 import type {RootScreenProps} from '../../navigation/types';
@@ -32,10 +31,7 @@ function CareNotesCard({visit}: {visit: VisitView}): ReactElement {
   );
 }
 
-export function VisitDetailScreen({
-  route,
-  navigation,
-}: RootScreenProps<'VisitDetail'>): ReactElement {
+export function VisitDetailScreen({route}: RootScreenProps<'VisitDetail'>): ReactElement {
   const {t} = useTranslation();
   const currentVisits = useCurrentVisits();
   // A visit from an earlier day leaves the current visits when it is completed.
@@ -51,29 +47,11 @@ export function VisitDetailScreen({
 
   const clockType = getNextClockType(visit);
   const blockingVisit = clockType === 'in' ? findOpenVisit(currentVisits) : null;
-  const footer = blockingVisit ? (
-    <Button
-      icon="arrow-forward"
-      label={t('clock.goToOpenVisit')}
-      onPress={() => navigation.replace('VisitDetail', {visitId: blockingVisit.id})}
-    />
-  ) : (
-    clockType && <ClockButton type={clockType} visitId={visit.id} />
-  );
+  const footer = clockType && !blockingVisit && <ClockButton type={clockType} visitId={visit.id} />;
 
   return (
     <StackScreen title={t('visit.title')} footer={footer}>
-      {blockingVisit && (
-        <Notice
-          isAnnounced
-          tone="warning"
-          icon="timer"
-          title={t('common.clockOutFirst', {
-            client: blockingVisit.clientName ?? t('clock.otherVisit'),
-          })}
-          body={t('clock.oneOpenVisit')}
-        />
-      )}
+      {blockingVisit && <OpenVisitNotice openVisit={blockingVisit} />}
       <ClientCard visit={visit} />
       <VisitStateSection visit={visit} />
       <VisitFactsCard visit={visit} />

@@ -1,5 +1,6 @@
 import {agencySchema, caregiverSchema, type Agency, type Caregiver} from '../../../domain/records';
 import {hasErrorCode, type UserRequests} from '../backend';
+import {parseDocument} from '../parseDocument';
 
 export interface Profile {
   caregiver: Caregiver;
@@ -14,15 +15,17 @@ export async function fetchProfile(
   caregiverId: string,
 ): Promise<Profile | null> {
   try {
-    const caregiver = caregiverSchema.safeParse(
+    const caregiver = parseDocument(
+      caregiverSchema,
       await requests.getDocument('caregivers', caregiverId),
-    ).data;
+    );
     if (caregiver === undefined) {
       return null;
     }
-    const agency = agencySchema.safeParse(
+    const agency = parseDocument(
+      agencySchema,
       await requests.getDocument('agencies', caregiver.agencyId),
-    ).data;
+    );
     return agency === undefined ? null : {caregiver, agency};
   } catch (error) {
     if (hasErrorCode(error, 'denied')) {

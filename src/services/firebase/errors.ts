@@ -1,5 +1,6 @@
 import {FirebaseError} from 'firebase/app';
 import {BackendError, type BackendErrorCode} from '../backend';
+import {logError} from '../logger';
 
 const ERROR_CODES: Record<string, BackendErrorCode> = {
   // Firestore's codes have no prefix. It reports a failed fetch or an HTML reply as `unknown`.
@@ -34,7 +35,7 @@ const ERROR_CODES: Record<string, BackendErrorCode> = {
  * For a reply that no function wrote, such as a firewall's HTML page, the SDK derives the code
  * from the HTTP status and starts the message with it. Such a 403 says nothing about the user.
  */
-function isForeignCallableReply({code, message}: FirebaseError): boolean {
+function isNonCallableResponse({code, message}: FirebaseError): boolean {
   return `functions/${message}`.startsWith(`${code} [`);
 }
 
@@ -42,10 +43,14 @@ function translateError(error: unknown): BackendError {
   if (!(error instanceof FirebaseError)) {
     return new BackendError('unexpected', 'Firebase request failed: firebaseCode=none');
   }
-  return new BackendError(
-    isForeignCallableReply(error) ? 'unreachable' : (ERROR_CODES[error.code] ?? 'unexpected'),
-    `Firebase request failed: firebaseCode=${error.code}`,
-  );
+  const code = isNonCallableResponse(error)
+    ? 'unreachable'
+    : (ERROR_CODES[error.code] ?? 'unexpected');
+  if (code === 'unexpected' || code === 'invalid_request') {
+    // Only the SDK's own code tells these apart, for example a missing index from a quota.
+    logError('Firebase request failed', error);
+  }
+  return new BackendError(code, `Firebase request failed: firebaseCode=${error.code}`);
 }
 
 /** Drops the SDK's message, which can quote a request. */

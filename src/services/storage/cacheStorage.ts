@@ -43,7 +43,7 @@ export interface CacheStorage {
   /** Resolves to null when the cache is missing or unreadable. */
   loadCurrentRecords(): Promise<CurrentRecords | null>;
   loadPastVisits(): Promise<{visits: Visit[]; isComplete: boolean}>;
-  saveRecords(records: CurrentRecords, pastVisits: Visit[]): Promise<void>;
+  saveRecords(records: CurrentRecords & {pastVisits: Visit[]}): Promise<void>;
 }
 
 /** One bucket a week keeps each value far below Android's limit of 2 MB for a row. */
@@ -94,9 +94,9 @@ export function createCacheStorage(storage: EncryptedStorage, caregiverId: strin
       };
     },
 
-    async saveRecords(records, pastVisits) {
+    async saveRecords({pastVisits, ...currentRecords}) {
       const buckets = splitIntoBuckets(pastVisits);
-      const valuesByKey: Record<string, unknown> = {[currentKey]: records};
+      const valuesByKey: Record<string, unknown> = {[currentKey]: currentRecords};
       buckets.forEach((bucket, index) => {
         if (!hasSameVisits(bucket, storedBuckets[index])) {
           valuesByKey[getBucketKey(index)] = bucket;

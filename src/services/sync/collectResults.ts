@@ -1,6 +1,8 @@
 import {uploadResultSchema} from '../../../domain/fields';
 import {isClockEntry, isSignoffEntry, type QueueEntry} from '../../../domain/queueEntry';
-import {mergeRecords} from './mergeRecords';
+import {findVoidReason} from '../../../domain/voidedVisit';
+import {parseDocument} from '../parseDocument';
+import {reconcileVisits} from './reconcileVisits';
 import {createRecordReader} from './recordReader';
 import type {SyncContext} from './syncContext';
 
@@ -13,7 +15,7 @@ async function readResult({requests}: SyncContext, entry: QueueEntry): Promise<E
   if (document === null) {
     return {entry, status: 'missing'};
   }
-  const result = uploadResultSchema.safeParse(document).data;
+  const result = parseDocument(uploadResultSchema, document);
   if (result === undefined || result.syncState === 'queued') {
     return {entry, status: 'queued'};
   }
@@ -37,18 +39,37 @@ async function readResults(context: SyncContext, entries: QueueEntry[]): Promise
   return [...olderResults, newestResult];
 }
 
-async function refreshAffectedRecords(context: SyncContext, entries: QueueEntry[]): Promise<void> {
+/** Returns `results`, with a rejection for each accepted event whose visit has been voided since. */
+async function refreshAffectedRecords(
+  context: SyncContext,
+  results: EntryResult[],
+): Promise<EntryResult[]> {
+  const entries = results.map(result => result.entry);
   const reader = createRecordReader(context);
   const visitIds = new Set(entries.filter(isClockEntry).map(entry => entry.record.visitId));
-  const [visits, signoffs] = await Promise.all([
+  const {signoffs: cachedSignoffs, invalidRecordIds} = context.cache.getCurrentRecords();
+  const [fetchedVisits, signoffs] = await Promise.all([
     reader.readVisits([...visitIds]),
-    entries.some(isSignoffEntry) ? reader.readRecentSignoffs() : null,
+    entries.some(isSignoffEntry) ? reader.readRecentSignoffs() : cachedSignoffs,
   ]);
-  await context.cache.updateRecords(cached => ({
-    visits: mergeRecords(cached.visits, visits, visit => visitIds.has(visit.id)),
-    signoffs: signoffs ?? cached.signoffs,
-    invalidRecordIds: [...new Set([...cached.invalidRecordIds, ...reader.invalidIds])],
-  }));
+  await context.cache.updateRecords({
+    visits: await reconcileVisits(context, reader, fetchedVisits, visit => visitIds.has(visit.id)),
+    signoffs,
+    invalidRecordIds: [...new Set([...invalidRecordIds, ...reader.invalidIds])],
+  });
+
+  return results.map(result => {
+    const {entry, status} = result;
+    if (
+      status !== 'accepted' ||
+      !isClockEntry(entry) ||
+      reader.invalidIds.has(entry.record.visitId)
+    ) {
+      return result;
+    }
+    const rejectReason = findVoidReason(fetchedVisits.find(({id}) => id === entry.record.visitId));
+    return rejectReason === null ? result : {entry, status: 'rejected', rejectReason};
+  });
 }
 
 /**
@@ -60,16 +81,19 @@ export async function collectResults(
   entries: QueueEntry[],
 ): Promise<EntryResult[]> {
   const results = await readResults(context, entries);
-  const acceptedEntries = results
-    .filter(result => result.status === 'accepted')
-    .map(result => result.entry);
-  const rejectedEntries = results
-    .filter(result => result.status === 'rejected')
-    .map(({entry, rejectReason}) => ({...entry, rejectReason}));
-  if (acceptedEntries.length + rejectedEntries.length > 0) {
-    await refreshAffectedRecords(context, [...acceptedEntries, ...rejectedEntries]);
-    await context.queue.saveEntries(rejectedEntries);
-    await context.queue.removeEntries(acceptedEntries);
+  const processedResults = results.filter(
+    ({status}) => status === 'accepted' || status === 'rejected',
+  );
+  if (processedResults.length > 0) {
+    const finalResults = await refreshAffectedRecords(context, processedResults);
+    await context.queue.saveEntries(
+      finalResults
+        .filter(result => result.status === 'rejected')
+        .map(({entry, rejectReason}) => ({...entry, rejectReason})),
+    );
+    await context.queue.removeEntries(
+      finalResults.filter(result => result.status === 'accepted').map(result => result.entry),
+    );
   }
   return results;
 }

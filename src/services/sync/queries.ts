@@ -78,6 +78,23 @@ export function isVisitInRange(visit: Visit, range: TimeRange): boolean {
   );
 }
 
+/** Finds worked visits that the agency has moved to `startTime` or later. They count as clocked. */
+export function createEarlyCompletedVisitQuery(
+  caregiver: Caregiver,
+  startTime: number,
+): DocumentQuery {
+  return createOwnerQuery('visits', caregiver, [
+    ['state', '==', 'completed'],
+    ['scheduledStart', '>=', new Date(startTime)],
+  ]);
+}
+
+export function isEarlyCompletedVisit(visit: Visit, startTime: number): boolean {
+  return (
+    visit.state === 'completed' && isInRange(visit.scheduledStart, {startTime, endTime: Infinity})
+  );
+}
+
 export function createRejectedEventQuery(caregiver: Caregiver, range: TimeRange): DocumentQuery {
   return createOwnerQuery('clockEvents', caregiver, [
     ['syncState', '==', 'rejected'],

@@ -4,6 +4,7 @@ import {visitSchema, type Visit} from '../../../domain/records';
 import {signoffDocumentSchema, type SignoffDocument} from '../../../domain/signoff';
 import {PAST_SIGNOFF_DAY_COUNT} from '../../../domain/signoffCard';
 import {hasErrorCode, type DocumentQuery, type RawDocument} from '../backend';
+import {parseDocument} from '../parseDocument';
 import {createSignoffQuery} from './queries';
 import type {SyncContext} from './syncContext';
 
@@ -32,11 +33,11 @@ export function createRecordReader({requests, caregiver, cache, clock}: SyncCont
   ): Value[] {
     const valuesById = new Map<string, Value>();
     for (const document of documents.filter(item => item !== null)) {
-      const result = schema.safeParse(document);
-      if (result.success) {
-        valuesById.set(document.id, result.data);
-      } else {
+      const value = parseDocument(schema, document);
+      if (value === undefined) {
         invalidIds.add(document.id);
+      } else {
+        valuesById.set(document.id, value);
       }
     }
     return [...valuesById.values()];

@@ -9,31 +9,32 @@ import {
   visitSchema,
   type Authorization,
   type Client,
-  type Visit,
 } from '../../../domain/records';
-import {SCHEDULE_DAY_COUNT} from '../../../domain/schedule';
-import {getVisitLatestTime} from '../../../domain/visitTiming';
+import {isCurrentVisit, SCHEDULE_DAY_COUNT} from '../../../domain/schedule';
 import {mergeRecords} from './mergeRecords';
 import {
   createAuthorizationQuery,
   createClientQueries,
+  createEarlyCompletedVisitQuery,
   createOpenVisitQuery,
   createRejectedEventQuery,
   createVisitRangeQueries,
+  isEarlyCompletedVisit,
   isInRange,
   isVisitInRange,
   type TimeRange,
 } from './queries';
+import {reconcileVisits} from './reconcileVisits';
 import {createRecordReader, type RecordReader} from './recordReader';
-import type {CachedRecords, SyncContext} from './syncContext';
+import type {SyncContext} from './syncContext';
 
 /** The oldest payroll week starts up to 62 days back, and a visit can begin after its scheduled day. */
 const RETAINED_DAY_COUNT = 64;
-const MAX_COPY_AGE_MS = HOUR_MS;
+const MAX_HISTORY_AGE_MS = HOUR_MS;
 
 /** A time in the future is stale too: the phone's clock has been corrected since. */
-export function isStaleCopy(updatedAt: number | null, now: number): boolean {
-  return updatedAt === null || Math.abs(now - updatedAt) > MAX_COPY_AGE_MS;
+export function isHistoryStale(updatedAt: number | null, now: number): boolean {
+  return updatedAt === null || Math.abs(now - updatedAt) > MAX_HISTORY_AGE_MS;
 }
 
 function getRefreshRanges({cache, clock}: SyncContext): {recent: TimeRange; history: TimeRange} {
@@ -52,35 +53,17 @@ function getRefreshRanges({cache, clock}: SyncContext): {recent: TimeRange; hist
   };
 }
 
-interface RangeRecords {
-  range: TimeRange;
-  visits: Visit[];
-  rejectedEvents: ClockEventDocument[];
-}
-
-async function readRange(
-  {caregiver}: SyncContext,
+/** Resolves to the cached rejections, with those of `range` replaced by the server's. */
+async function readRejectedEvents(
+  {caregiver, cache}: SyncContext,
   reader: RecordReader,
   range: TimeRange,
-): Promise<RangeRecords> {
-  const [visits, rejectedEvents] = await Promise.all([
-    reader.queryRecords(createVisitRangeQueries(caregiver, range), visitSchema),
-    reader.queryRecords([createRejectedEventQuery(caregiver, range)], clockEventDocumentSchema),
-  ]);
-  return {range, visits, rejectedEvents};
-}
-
-/** A cached record is removed only if the range's queries would have returned it. */
-function mergeRange(
-  cached: Pick<CachedRecords, 'visits' | 'rejectedEvents'>,
-  {range, visits, rejectedEvents}: RangeRecords,
-): Pick<CachedRecords, 'visits' | 'rejectedEvents'> {
-  return {
-    visits: mergeRecords(cached.visits, visits, visit => isVisitInRange(visit, range)),
-    rejectedEvents: mergeRecords(cached.rejectedEvents, rejectedEvents, event =>
-      isInRange(event.deviceTime, range),
-    ),
-  };
+): Promise<ClockEventDocument[]> {
+  const query = createRejectedEventQuery(caregiver, range);
+  const events = await reader.queryRecords([query], clockEventDocumentSchema);
+  return mergeRecords(cache.getCurrentRecords().rejectedEvents, events, event =>
+    isInRange(event.deviceTime, range),
+  );
 }
 
 interface RefreshOptions {
@@ -119,58 +102,72 @@ export async function refreshRecentRecords(
 ): Promise<void> {
   const {caregiver: owner, cache, clock} = context;
   const current = cache.getCurrentRecords();
-  const ranges = getRefreshRanges(context);
+  const {recent, history} = getRefreshRanges(context);
   const reader = createRecordReader(context);
+  const visitQueries = [createOpenVisitQuery(owner), ...createVisitRangeQueries(owner, recent)];
 
-  const [agency = current.agency, caregiver = current.caregiver, clients, openVisits, recent] =
-    await Promise.all([
-      reader.readRecord('agencies', owner.agencyId, agencySchema),
-      reader.readRecord('caregivers', owner.id, caregiverSchema),
-      reader.queryRecords(createClientQueries(owner), clientSchema),
-      reader.queryRecords([createOpenVisitQuery(owner)], visitSchema),
-      readRange(context, reader, ranges.recent),
-    ]);
-
-  const fetchedVisitIds = new Set([...openVisits, ...recent.visits].map(visit => visit.id));
-  const formerlyOpenIds = current.currentVisits
-    .filter(visit => visit.state === 'in_progress' && !fetchedVisitIds.has(visit.id))
-    .map(visit => visit.id);
-
-  const [formerlyOpenVisits, authorizations, signoffs] = await Promise.all([
-    reader.readVisits(formerlyOpenIds),
+  const [
+    agency = current.agency,
+    caregiver = current.caregiver,
+    clients,
+    fetchedVisits,
+    rejectedEvents,
+  ] = await Promise.all([
+    reader.readRecord('agencies', owner.agencyId, agencySchema),
+    reader.readRecord('caregivers', owner.id, caregiverSchema),
+    reader.queryRecords(createClientQueries(owner), clientSchema),
+    reader.queryRecords(visitQueries, visitSchema),
+    readRejectedEvents(context, reader, recent),
+  ]);
+  const [authorizations, signoffs] = await Promise.all([
     readAuthorizations(context, reader, clients, options),
     caregiver.isLiveIn ? reader.readRecentSignoffs() : [],
   ]);
+  const visits = await reconcileVisits(
+    context,
+    reader,
+    fetchedVisits,
+    visit => visit.state === 'in_progress' || isVisitInRange(visit, recent),
+  );
 
-  const retentionStartTime = ranges.history.startTime;
-  await cache.updateRecords(cached => {
-    const merged = mergeRange(cached, recent);
-    return {
-      agency,
-      caregiver,
-      clients,
-      authorizations,
-      signoffs,
-      visits: mergeRecords(
-        merged.visits,
-        [...openVisits, ...formerlyOpenVisits],
-        visit =>
-          formerlyOpenIds.includes(visit.id) || getVisitLatestTime(visit) < retentionStartTime,
-      ),
-      rejectedEvents: merged.rejectedEvents.filter(event => event.deviceTime >= retentionStartTime),
-      invalidRecordIds: [...reader.invalidIds],
-      updatedAt: clock.getTime(),
-    };
+  await cache.updateRecords({
+    agency,
+    caregiver,
+    clients,
+    authorizations,
+    signoffs,
+    visits: visits.filter(visit => isCurrentVisit(visit, history.startTime)),
+    rejectedEvents: rejectedEvents.filter(event => event.deviceTime >= history.startTime),
+    invalidRecordIds: [...reader.invalidIds],
+    updatedAt: clock.getTime(),
   });
 }
 
-/** Refreshes the visits and rejections from before yesterday, for History and Hours. */
+/** Refreshes what History and Hours need beyond the recent records. */
 export async function refreshHistory(context: SyncContext): Promise<void> {
+  const {caregiver, cache, clock} = context;
+  const {recent, history} = getRefreshRanges(context);
   const reader = createRecordReader(context);
-  const history = await readRange(context, reader, getRefreshRanges(context).history);
-  await context.cache.updateRecords(cached => ({
-    ...mergeRange(cached, history),
+  const visitQueries = [
+    ...createVisitRangeQueries(caregiver, history),
+    createEarlyCompletedVisitQuery(caregiver, recent.endTime),
+  ];
+
+  const [fetchedVisits, rejectedEvents] = await Promise.all([
+    reader.queryRecords(visitQueries, visitSchema),
+    readRejectedEvents(context, reader, history),
+  ]);
+  const visits = await reconcileVisits(
+    context,
+    reader,
+    fetchedVisits,
+    visit => isVisitInRange(visit, history) || isEarlyCompletedVisit(visit, recent.endTime),
+  );
+
+  await cache.updateRecords({
+    visits,
+    rejectedEvents,
     invalidHistoryIds: [...reader.invalidIds],
-    historyUpdatedAt: context.clock.getTime(),
-  }));
+    historyUpdatedAt: clock.getTime(),
+  });
 }

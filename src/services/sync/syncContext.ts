@@ -4,13 +4,15 @@ import type {UserRequests} from '../backend';
 import type {Clock} from '../device/types';
 import type {CurrentRecords} from '../storage/cacheStorage';
 
-/** The whole cache, with current and past visits in one list. */
-export type CachedRecords = Omit<CurrentRecords, 'currentVisits'> & {visits: Visit[]};
+/** `visits` replaces both the current and the past visits. */
+export type RecordChanges = Partial<Omit<CurrentRecords, 'currentVisits'>> & {visits: Visit[]};
 
 export interface RecordCache {
   getCurrentRecords(): CurrentRecords;
-  /** Resolves once the changed fields that `getChanges` returns are in storage. */
-  updateRecords(getChanges: (records: CachedRecords) => Partial<CachedRecords>): Promise<void>;
+  /** Resolves to the current and the past visits. */
+  loadVisits(): Promise<Visit[]>;
+  /** Resolves once `changes` are in storage. */
+  updateRecords(changes: RecordChanges): Promise<void>;
 }
 
 export interface EventQueue {

@@ -54,9 +54,11 @@ export function createSyncLoop(
   async function runDueSteps(): Promise<boolean> {
     try {
       for (let runStep = steps.getNextStep(); runStep; runStep = steps.getNextStep()) {
-        await runStep();
-        retryIndex = 0;
+        if (await runStep()) {
+          retryIndex = 0;
+        }
       }
+      retryIndex = 0;
       return true;
     } catch (error) {
       logError('Sync step failed', error);

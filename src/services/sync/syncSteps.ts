@@ -18,8 +18,11 @@ const MAX_ENTRIES_PER_POLL = 20;
 export interface SyncSteps {
   /** Requests a poll for results, and a refresh of each of `scopes`. */
   requestWork(scopes: RefreshScope[]): void;
-  /** Returns null when nothing is due. A step that rejects is returned again. */
-  getNextStep(): (() => Promise<void>) | null;
+  /**
+   * Returns null when nothing is due. A step resolves to whether it made progress, and one that
+   * rejects is returned again.
+   */
+  getNextStep(): (() => Promise<boolean>) | null;
   /** Returns the delay before the next poll, or null when no upload awaits its result. */
   getNextPollDelayMs(): number | null;
 }
@@ -35,17 +38,18 @@ export function createSyncSteps(context: SyncContext): SyncSteps {
     return context.queue.getEntries().filter(isPendingEntry);
   }
 
-  async function runUpload(entry: QueueEntry): Promise<void> {
+  async function runUpload(entry: QueueEntry): Promise<boolean> {
     if ((await uploadEntry(context, entry)) === 'denied') {
       await context.queue.saveEntries([{...entry, rejectReason: LOCAL_REJECT_REASON}]);
-      return;
+      return true;
     }
     uploadedIds.add(entry.record.id);
     isPollDue = false;
     pollIndex = 0;
+    return true;
   }
 
-  async function runPoll(entries: QueueEntry[]): Promise<void> {
+  async function runPoll(entries: QueueEntry[]): Promise<boolean> {
     const results = await collectResults(context, entries);
     isPollDue = results.length > 0 && results.every(result => result.status !== 'queued');
     pollIndex += 1;
@@ -58,23 +62,25 @@ export function createSyncSteps(context: SyncContext): SyncSteps {
         requestedScopes.add('recent').add('authorizations');
       }
     }
+    return results.length > 0;
   }
 
   /** Takes the scopes first, so that a request made during the refresh causes another. */
   async function runRefresh(
     scopes: RefreshScope[],
     refreshRecords: () => Promise<void>,
-  ): Promise<void> {
+  ): Promise<boolean> {
     const takenScopes = scopes.filter(scope => requestedScopes.delete(scope));
     try {
       await refreshRecords();
+      return true;
     } catch (error) {
       takenScopes.forEach(scope => requestedScopes.add(scope));
       throw error;
     }
   }
 
-  function runRecentRefresh(): Promise<void> {
+  function runRecentRefresh(): Promise<boolean> {
     const {updatedAt} = context.cache.getCurrentRecords();
     if (updatedAt !== null && updatedAt > context.clock.getTime()) {
       // The last refresh ran with a fast clock, and may have discarded past visits as too old.

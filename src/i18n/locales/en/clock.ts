@@ -92,7 +92,6 @@ export const clock = {
     stay: 'Keep editing',
     leave: 'Leave',
   },
-  otherVisit: 'your other visit',
   oneOpenVisit: 'You can be clocked in to only one visit at a time.',
   goToOpenVisit: 'Go to that visit',
   blocked: {

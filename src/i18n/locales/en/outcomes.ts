@@ -20,6 +20,8 @@ export const outcomes = {
   rejectedTitle: 'Your time was not accepted',
   rejectedNoticeTitle: 'Your time with {{client}} was not accepted',
   rejectedNextStep: 'It does not count in Hours. If you worked, give your agency these times.',
+  rejectedCompletedNextStep:
+    'The visit is already on record as finished. Check it in History, and tell your agency if its time is wrong.',
   rejectedMidVisitNextStep:
     'If you worked, tell your agency when you started and when you finished.',
   rejectedSignoffTitle: 'Your sign-off for {{client}} was not accepted',

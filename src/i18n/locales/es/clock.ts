@@ -92,7 +92,6 @@ export const clock = {
     stay: 'Seguir escribiendo',
     leave: 'Salir',
   },
-  otherVisit: 'su otro cliente',
   oneOpenVisit: 'Solo puede tener una visita abierta a la vez.',
   goToOpenVisit: 'Ir a esa visita',
   blocked: {

@@ -13,6 +13,8 @@ export const outcomes = {
   rejectedTitle: 'Sus horas no fueron aceptadas',
   rejectedNoticeTitle: 'Sus horas con {{client}} no fueron aceptadas',
   rejectedNextStep: 'No cuentan en Horas. Si trabajó, dele estas horas a su agencia.',
+  rejectedCompletedNextStep:
+    'La visita ya figura como terminada. Revísela en Historial y avise a su agencia si el tiempo está mal.',
   rejectedMidVisitNextStep:
     'Si trabajó, dígale a su agencia a qué hora empezó y a qué hora terminó.',
   rejectedSignoffTitle: 'Su firma para {{client}} no fue aceptada',

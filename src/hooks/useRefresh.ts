@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSession} from '../hooks/useSession';
-import {useToast} from './Toast';
+import {useSession} from './useSession';
+import {useToast} from './useToast';
 
 interface Refresh {
   /** True only during a refresh that the caregiver asked for. */
