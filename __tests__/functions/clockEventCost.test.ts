@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {DocumentReference, Query, Transaction, WriteBatch} from 'firebase-admin/firestore';
+import {measureAdminUsage} from '../../dev/benchmark/adminUsage';
 import {handleClockEventCreated} from '../../functions/src/clockEventQueue';
 import {
   buildAuthorizationDocument,
@@ -19,21 +19,8 @@ function createHistory(collection, buildDocument) {
   return createDocumentBatch(collection, Object.fromEntries(entries));
 }
 
-/** Counts as Firestore bills: one read for each document, and one for an empty result. */
-async function measureRun(event) {
-  const readSpies = [DocumentReference, Query, Transaction].map(({prototype}) =>
-    jest.spyOn(prototype, 'get'),
-  );
-  const writeSpies = ['create', 'set', 'update', 'delete'].map(method =>
-    jest.spyOn(WriteBatch.prototype, method),
-  );
-  await handleClockEventCreated(firestore, event);
-  const reads = await Promise.all(
-    readSpies.flatMap(spy => spy.mock.results.map(({value}) => value)),
-  );
-  const writeCount = writeSpies.flatMap(spy => spy.mock.calls).length;
-  [...readSpies, ...writeSpies].forEach(spy => spy.mockRestore());
-  return {readCount: reads.reduce((sum, snapshot) => sum + (snapshot.size || 1), 0), writeCount};
+function measureRun(event) {
+  return measureAdminUsage(() => handleClockEventCreated(firestore, event));
 }
 
 describe('the cost of one event, with a long history', () => {

@@ -12,17 +12,14 @@ import {
   createVisit,
   getVisit,
 } from '../../dev/agencyConsole';
-import {connectEmulators} from '../../dev/emulator/connectEmulators';
-import {EMULATOR_FIREBASE_OPTIONS, EMULATOR_HOST} from '../../dev/emulator/settings';
-import {createFirebaseClients} from '../../src/services/firebase/clients';
+import {createEmulatorClients} from '../../dev/emulator/connectEmulators';
 import {
   buildClockEventDocument,
   buildSignoffDocument,
   getRelativeTime,
 } from '../support/serverDocuments';
 
-const clients = createFirebaseClients(EMULATOR_FIREBASE_OPTIONS, inMemoryPersistence);
-connectEmulators(clients, EMULATOR_HOST);
+const clients = createEmulatorClients(inMemoryPersistence);
 const resolveLogin = httpsCallable(clients.functions, 'resolveLogin');
 
 let caregiver;

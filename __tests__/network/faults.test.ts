@@ -9,7 +9,7 @@ import {
   listClockEvents,
 } from '../../dev/agencyConsole';
 import {REQUEST_TIMEOUT_MS} from '../../src/services/timeout';
-import {startProxiedPhone, waitUntil} from '../support/proxiedPhone';
+import {startProxiedPhone, waitForCondition} from '../support/proxiedPhone';
 import {captureLog} from '../support/simulation';
 
 const logLines = captureLog();
@@ -64,7 +64,7 @@ async function expectDelivery(visit, [clockInId, clockOutId]) {
 }
 
 async function waitUntilSyncFails() {
-  await waitUntil(() => {
+  await waitForCondition(() => {
     if (phone.proxy.requests.some(request => request.fault === 'stall')) {
       jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
     }

@@ -1,26 +1,26 @@
 // Importing this module registers the hooks that every test of the whole app needs.
+import './raiseListenerLimit';
 import {act, cleanupAsync, configure, render} from '@testing-library/react-native';
 import {deleteApp} from 'firebase/app';
 import {getReactNativePersistence} from 'firebase/auth';
 import {AppState} from 'react-native';
 import App from '../../App';
 import {closeAgencyConsole} from '../../dev/agencyConsole';
-import {connectEmulators} from '../../dev/emulator/connectEmulators';
-import {EMULATOR_FIREBASE_OPTIONS, EMULATOR_HOST} from '../../dev/emulator/settings';
+import {createEmulatorClients} from '../../dev/emulator/connectEmulators';
 import {StaticSkeleton} from '../../dev/preview/app/StaticSkeleton';
 import {setAirplaneMode} from '../../dev/standIns/airplaneMode';
-import {createFirebaseClients} from '../../src/services/firebase/clients';
 import {captureConsole, listUnexpectedConsoleMessages} from './consoleGuard';
 
 // Test files share one functions emulator, which runs their triggers one at a time.
 configure({asyncUtilTimeout: 40_000});
 
 // Firebase Auth does not clear a request's timeout after a failed fetch, which would hold Jest open.
-const AUTH_REQUEST_TIMEOUT_MS = 30_000;
+const timers = [];
 const startTimer = globalThis.setTimeout;
-globalThis.setTimeout = (callback, delayMs, ...args) => {
-  const timer = startTimer(callback, delayMs, ...args);
-  return delayMs === AUTH_REQUEST_TIMEOUT_MS ? timer.unref() : timer;
+globalThis.setTimeout = (...args) => {
+  const timer = startTimer(...args);
+  timers.push(timer);
+  return timer;
 };
 
 const authEntries = new Map();
@@ -35,8 +35,7 @@ let firebase = null;
 /** Renders the real App with new Firebase clients, as a new process would. */
 export function launchApp(device) {
   const persistence = getReactNativePersistence(authStorage);
-  firebase = createFirebaseClients(EMULATOR_FIREBASE_OPTIONS, persistence);
-  connectEmulators(firebase, EMULATOR_HOST);
+  firebase = createEmulatorClients(persistence);
   render(<App services={{...device, firebase, Skeleton: StaticSkeleton}} />);
 }
 
@@ -92,4 +91,7 @@ afterEach(async () => {
   expect(listUnexpectedConsoleMessages()).toEqual([]);
 });
 
-afterAll(closeAgencyConsole);
+afterAll(async () => {
+  await closeAgencyConsole();
+  timers.forEach(timer => clearTimeout(timer));
+});

@@ -1,11 +1,10 @@
-import {setTimeout as sleep} from 'node:timers/promises';
+import './raiseListenerLimit';
 import {deleteApp} from 'firebase/app';
 import {inMemoryPersistence} from 'firebase/auth';
-import {connectEmulators} from '../../dev/emulator/connectEmulators';
-import {EMULATOR_FIREBASE_OPTIONS, EMULATOR_HOST} from '../../dev/emulator/settings';
+import {createEmulatorClients} from '../../dev/emulator/connectEmulators';
+import {waitUntil} from '../../dev/process/waitUntil';
 import {createFakeDevice} from '../../dev/standIns/fakeDevice';
 import {createFixNear, DEFAULT_HOME} from '../../dev/standIns/locationFixes';
-import {createFirebaseClients} from '../../src/services/firebase/clients';
 import {createFirebaseBackend} from '../../src/services/firebase/firebaseBackend';
 import {createRuntime} from '../../src/store/runtime';
 import {startFaultProxy} from './faultProxy';
@@ -13,13 +12,9 @@ import {COMPLETE_ANSWERS, getSessionView} from './sessionViews';
 
 const WAIT_TIMEOUT_MS = 45_000;
 
-export async function waitUntil(isDone: () => boolean) {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (!isDone()) {
-    if (Date.now() > deadline) {
-      throw new Error(`Condition never held: condition=${isDone}, timeoutMs=${WAIT_TIMEOUT_MS}`);
-    }
-    await sleep(10);
+export async function waitForCondition(isDone: () => boolean) {
+  if (!(await waitUntil(isDone, {timeoutMs: WAIT_TIMEOUT_MS, pollIntervalMs: 10}))) {
+    throw new Error(`Condition never held: condition=${isDone}, timeoutMs=${WAIT_TIMEOUT_MS}`);
   }
 }
 
@@ -34,8 +29,7 @@ export async function startProxiedPhone(appName: string) {
   let runtime;
 
   async function startApp() {
-    clients = createFirebaseClients(EMULATOR_FIREBASE_OPTIONS, inMemoryPersistence, appName);
-    connectEmulators(clients, EMULATOR_HOST, proxy.ports);
+    clients = createEmulatorClients(inMemoryPersistence, appName, proxy.ports);
     runtime = createRuntime(device, createFirebaseBackend(clients));
     await runtime.start();
   }
@@ -63,7 +57,7 @@ export async function startProxiedPhone(appName: string) {
         ),
 
     waitUntilSynced: () =>
-      waitUntil(() => {
+      waitForCondition(() => {
         const {isSyncing, hasFailed} = phone.getSyncStatus();
         return !isSyncing && !hasFailed && phone.getView().pendingCount === 0;
       }),

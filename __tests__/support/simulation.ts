@@ -1,4 +1,4 @@
-import {setMaxListeners} from 'node:events';
+import './raiseListenerLimit';
 import {HOUR_MS} from '../../domain/calendar';
 import {
   buildAgency,
@@ -10,9 +10,6 @@ import {
 import {createMemoryServer} from './memoryServer';
 import {createSimulatedPhone, PASSWORD} from './simulatedPhone';
 import {installVirtualTime, START_TIME} from './virtualTime';
-
-// Every request in flight listens to the session's AbortSignal, and Node warns above 10.
-setMaxListeners(100);
 
 /** Two live-in caregivers of one agency. Each has one client and three visits, from START_TIME. */
 export const ACCOUNTS = [

@@ -1,5 +1,5 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import type {Agency, Caregiver} from '../../domain/records';
+import {waitUntil} from '../process/waitUntil';
 import {adminAuth} from './adminApp';
 import {createUniqueId, saveRecord} from './documents';
 
@@ -28,14 +28,14 @@ export function createAgency(overrides: Partial<Agency> = {}): Promise<Agency> {
 }
 
 async function waitForCaregiverClaim({id, authSubject}: Caregiver): Promise<void> {
-  const deadline = Date.now() + CLAIM_TIMEOUT_MS;
-  while ((await adminAuth.getUser(authSubject)).customClaims?.caregiverId !== id) {
-    if (Date.now() > deadline) {
-      throw new Error(
-        `syncCaregiverClaim set no claim: caregiverId=${id}, timeoutMs=${CLAIM_TIMEOUT_MS}`,
-      );
-    }
-    await sleep(CLAIM_POLL_INTERVAL_MS);
+  const hasClaim = await waitUntil(
+    async () => (await adminAuth.getUser(authSubject)).customClaims?.caregiverId === id,
+    {timeoutMs: CLAIM_TIMEOUT_MS, pollIntervalMs: CLAIM_POLL_INTERVAL_MS},
+  );
+  if (!hasClaim) {
+    throw new Error(
+      `syncCaregiverClaim set no claim: caregiverId=${id}, timeoutMs=${CLAIM_TIMEOUT_MS}`,
+    );
   }
 }
 

@@ -41,3 +41,14 @@ export function createAuthorization(
     ...overrides,
   });
 }
+
+/** Creates a client with an authorization for each of `serviceCodes`. */
+export async function createAuthorizedClient(
+  caregiver: Caregiver,
+  overrides: Partial<Client> = {},
+  serviceCodes = [DEFAULT_SERVICE_CODE],
+): Promise<Client> {
+  const client = await createClient(caregiver, overrides);
+  await Promise.all(serviceCodes.map(serviceCode => createAuthorization(client, {serviceCode})));
+  return client;
+}

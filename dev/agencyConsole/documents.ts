@@ -22,14 +22,14 @@ export function createUniqueId(prefix: string): string {
 }
 
 /** Converts times from epoch milliseconds to Timestamps, and omits the id. */
-function toDocumentData(record: object): Record<string, unknown> {
+function serializeRecord(record: object): Record<string, unknown> {
   const fields = Object.entries(record).filter(([name]) => name !== 'id');
   return Object.fromEntries(
     fields.map(([name, value]) => {
       if (TIME_FIELDS.has(name) && typeof value === 'number') {
         return [name, Timestamp.fromMillis(value)];
       }
-      return [name, SUMMARY_FIELDS.has(name) && value ? toDocumentData(value) : value];
+      return [name, SUMMARY_FIELDS.has(name) && value ? serializeRecord(value) : value];
     }),
   );
 }
@@ -40,7 +40,7 @@ export async function saveRecords<Saved extends {id: string}>(
 ): Promise<void> {
   const batch = adminFirestore.batch();
   for (const record of records) {
-    batch.set(adminFirestore.collection(collection).doc(record.id), toDocumentData(record));
+    batch.set(adminFirestore.collection(collection).doc(record.id), serializeRecord(record));
   }
   await batch.commit();
 }
@@ -59,11 +59,7 @@ export async function updateRecord(
   id: string,
   changes: Record<string, unknown>,
 ): Promise<void> {
-  await adminFirestore.collection(collection).doc(id).update(toDocumentData(changes));
-}
-
-export async function deleteRecord(collection: CollectionName, id: string): Promise<void> {
-  await adminFirestore.collection(collection).doc(id).delete();
+  await adminFirestore.collection(collection).doc(id).update(serializeRecord(changes));
 }
 
 function parseSnapshot<Parsed>(schema: z.ZodType<Parsed>, snapshot: DocumentSnapshot): Parsed {

@@ -1,8 +1,13 @@
-import {connectAuthEmulator} from 'firebase/auth';
+import {connectAuthEmulator, type Persistence} from 'firebase/auth';
 import {connectFirestoreEmulator} from 'firebase/firestore/lite';
 import {connectFunctionsEmulator} from 'firebase/functions';
-import type {FirebaseClients} from '../../src/services/firebase/clients';
-import {EMULATOR_PORTS, type EmulatorPorts} from './settings';
+import {createFirebaseClients, type FirebaseClients} from '../../src/services/firebase/clients';
+import {
+  EMULATOR_FIREBASE_OPTIONS,
+  EMULATOR_HOST,
+  EMULATOR_PORTS,
+  type EmulatorPorts,
+} from './settings';
 
 /**
  * Call this in the same tick as `createFirebaseClients`, before Auth sends its first request.
@@ -16,4 +21,14 @@ export function connectEmulators(
   connectAuthEmulator(clients.auth, `http://${host}:${ports.auth}`, {disableWarnings: true});
   connectFirestoreEmulator(clients.firestore, host, ports.firestore);
   connectFunctionsEmulator(clients.functions, host, ports.functions);
+}
+
+export function createEmulatorClients(
+  persistence: Persistence,
+  appName?: string,
+  ports?: EmulatorPorts,
+): FirebaseClients {
+  const clients = createFirebaseClients(EMULATOR_FIREBASE_OPTIONS, persistence, appName);
+  connectEmulators(clients, EMULATOR_HOST, ports);
+  return clients;
 }

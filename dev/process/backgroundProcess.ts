@@ -3,9 +3,9 @@ import {once} from 'node:events';
 import {closeSync, mkdirSync, openSync, readFileSync} from 'node:fs';
 import {constants} from 'node:os';
 import path from 'node:path';
-import {setTimeout as sleep} from 'node:timers/promises';
 import {LOG_DIRECTORY, PROJECT_DIRECTORY} from './paths';
 import {SetupError} from './runScript';
+import {waitUntil} from './waitUntil';
 
 const START_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 100;
@@ -85,24 +85,29 @@ export async function startBackgroundProcess(
     });
   }
 
-  async function waitUntilReady(): Promise<void> {
-    const deadline = Date.now() + START_TIMEOUT_MS;
-    while (Date.now() < deadline) {
-      const output = readFileSync(logPath, 'utf8');
-      if (options.failureText !== undefined && output.includes(options.failureText)) {
-        throw createError(`reported "${options.failureText}"`);
-      }
-      if (output.includes(options.readyText)) {
-        return;
-      }
-      await Promise.race([sleep(POLL_INTERVAL_MS), waitForFailure()]);
+  function checkReadiness(): boolean {
+    const output = readFileSync(logPath, 'utf8');
+    if (options.failureText !== undefined && output.includes(options.failureText)) {
+      throw createError(`reported "${options.failureText}"`);
     }
-    throw createError(`was not ready after ${START_TIMEOUT_MS} ms`);
+    return output.includes(options.readyText);
   }
 
+  const polling = new AbortController();
   try {
-    await waitUntilReady();
+    const isReady = await Promise.race([
+      waitUntil(checkReadiness, {
+        timeoutMs: START_TIMEOUT_MS,
+        pollIntervalMs: POLL_INTERVAL_MS,
+        signal: polling.signal,
+      }),
+      waitForFailure(),
+    ]);
+    if (!isReady) {
+      throw createError(`was not ready after ${START_TIMEOUT_MS} ms`);
+    }
   } catch (error) {
+    polling.abort();
     await stopProcess();
     throw error;
   }

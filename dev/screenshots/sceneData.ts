@@ -1,10 +1,8 @@
 import {HOUR_MS, MINUTE_MS} from '../../domain/calendar';
-import type {Caregiver, Client} from '../../domain/records';
 import {
   createAgency,
-  createAuthorization,
+  createAuthorizedClient,
   createCaregiver,
-  createClient,
   type CaregiverAccount,
   type VisitParties,
 } from '../agencyConsole';
@@ -26,16 +24,6 @@ export const SCENE_TIMEZONE = getTimezoneAtHour(9);
 /** Returns the next quarter hour, moved by `offsetHours`. */
 export function getSceneTime(offsetHours = 0): number {
   return Math.ceil(Date.now() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS + offsetHours * HOUR_MS;
-}
-
-export async function createAuthorizedClient(
-  caregiver: Caregiver,
-  overrides: Partial<Client> = {},
-  serviceCode = 'T1019',
-): Promise<Client> {
-  const client = await createClient(caregiver, overrides);
-  await createAuthorization(client, {serviceCode});
-  return client;
 }
 
 /** Creates an agency of its own for a scene, with one caregiver and one client. */

@@ -1,5 +1,5 @@
 import type {Agency, Caregiver, Client} from '../../domain/records';
-import {createAuthorization, createClient} from '../agencyConsole';
+import {createAuthorizedClient} from '../agencyConsole';
 import type {CarePlan} from './weeklyPlan';
 
 interface CarePlanDetails extends Partial<Client> {
@@ -19,7 +19,6 @@ export async function createCarePlan(
   caregiver: Caregiver,
   {serviceCodes, careNotes, ...clientFields}: CarePlanDetails,
 ): Promise<CarePlan> {
-  const client = await createClient(caregiver, clientFields);
-  await Promise.all(serviceCodes.map(serviceCode => createAuthorization(client, {serviceCode})));
+  const client = await createAuthorizedClient(caregiver, clientFields, serviceCodes);
   return {agency, caregiver, client, serviceCode: serviceCodes[0], careNotes};
 }

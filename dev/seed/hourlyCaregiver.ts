@@ -5,7 +5,7 @@ import {createFixNear, DEFAULT_HOME} from '../standIns/locationFixes';
 import {createCarePlan} from './carePlan';
 import {buildUnworkedVisit, buildWorkedVisit, planVisits, type PlannedVisit} from './weeklyPlan';
 
-const HISTORY_DAY_COUNT = 63;
+const PAST_DAY_COUNT = 63;
 const MISSED_VISIT_INDEX = 6;
 const CANCELLED_VISIT_INDEX = 4;
 
@@ -67,7 +67,7 @@ export async function seedHourlyCaregiver(
     {plan: thomas, weekdayIndexes: [1, 3], startHour: 17, durationHours: 2},
     {plan: thomas, weekdayIndexes: [6], startHour: 10, durationHours: 4},
   ];
-  const {due, past, upcoming} = planVisits(eleanor, shifts, HISTORY_DAY_COUNT, now);
+  const {due, past, upcoming} = planVisits(eleanor, shifts, PAST_DAY_COUNT, now);
   await saveRecords('visits', [
     ...past.map(buildPastVisit),
     buildUnworkedVisit(due),

@@ -8,6 +8,7 @@ import {
   MINUTE_MS,
 } from '../../domain/calendar';
 import type {Visit} from '../../domain/records';
+import {SCHEDULE_DAY_COUNT} from '../../domain/schedule';
 import {
   buildCompletedVisitForParties,
   buildVisitForParties,
@@ -16,7 +17,6 @@ import {
 } from '../agencyConsole';
 import {createFixNear, DEFAULT_HOME} from '../standIns/locationFixes';
 
-const SCHEDULE_DAY_COUNT = 7;
 const DUE_VISIT_ROUNDING_MS = 15 * MINUTE_MS;
 const DUE_VISIT_DURATION_MS = 2 * HOUR_MS;
 /** The gap on each side of the due visit, in which no other visit is due or was worked. */

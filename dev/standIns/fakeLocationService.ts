@@ -5,11 +5,9 @@ import type {
 } from '../../src/services/device/types';
 import {createFixNear, DEFAULT_HOME} from './locationFixes';
 
-export type LocationResolver = () => LocationResult | Promise<LocationResult>;
-
 export interface FakeLocationService extends LocationService {
-  /** What `getFix` resolves to, or a function that it calls after the delay. */
-  result: LocationResult | LocationResolver;
+  /** What `getFix` resolves to. */
+  result: LocationResult;
   /** What `requestPermission` resolves to. */
   permissionProblem: LocationProblem | null;
   permissionDelayMs: number;
@@ -51,7 +49,7 @@ export function createFakeLocationService(): FakeLocationService {
       if (signal.aborted) {
         return {status: 'failed', problem: 'timeout'};
       }
-      return typeof location.result === 'function' ? location.result() : location.result;
+      return location.result;
     },
     async openSettings() {
       location.openSettingsCount += 1;

@@ -1,9 +1,7 @@
 import {browserLocalPersistence} from 'firebase/auth';
 import {createRoot} from 'react-dom/client';
 import App from '../../../App';
-import {createFirebaseClients} from '../../../src/services/firebase/clients';
-import {connectEmulators} from '../../emulator/connectEmulators';
-import {EMULATOR_FIREBASE_OPTIONS, EMULATOR_HOST} from '../../emulator/settings';
+import {createEmulatorClients} from '../../emulator/connectEmulators';
 import {createFakeDevice} from '../../standIns/fakeDevice';
 import {createFakeKeychainService} from '../../standIns/fakeKeychainService';
 import {createFakeStorage} from '../../standIns/fakeStorage';
@@ -21,8 +19,7 @@ const device = createFakeDevice({
   keychain: createFakeKeychainService(createLocalStorageMap('keychain/')),
   storage: createFakeStorage(createLocalStorageMap('storage/')),
 });
-const firebase = createFirebaseClients(EMULATOR_FIREBASE_OPTIONS, browserLocalPersistence);
-connectEmulators(firebase, EMULATOR_HOST);
+const firebase = createEmulatorClients(browserLocalPersistence);
 window.previewControl = createPreviewControl(device, firebase.auth, settings);
 
 createRoot(document.getElementById('root')!).render(

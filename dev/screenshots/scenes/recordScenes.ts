@@ -2,6 +2,7 @@ import {DAY_MS} from '../../../domain/calendar';
 import {PRIOR_WEEK_COUNT} from '../../../domain/payroll';
 import {
   buildCompletedVisitForParties,
+  createAuthorizedClient,
   createCompletedVisit,
   createSignoff,
   createVisit,
@@ -10,18 +11,16 @@ import {
 } from '../../agencyConsole';
 import {createFixNear, DEFAULT_HOME} from '../../standIns/locationFixes';
 import type {AppDriver} from '../appDriver';
-import {createAuthorizedClient, createParties, getSceneTime, type Scene} from '../sceneData';
+import {createParties, getSceneTime, type Scene} from '../sceneData';
 
 const VISIT_MINUTES = [125, 390, 450, 315, 422, 328, 240, 180, 365, 275, 410, 300];
 
 async function captureHistoryAndHours(app: AppDriver): Promise<void> {
   const {t} = app;
   const parties = await createParties();
-  const rosa = await createAuthorizedClient(
-    parties.caregiver,
-    {displayName: 'Rosa Delgado'},
+  const rosa = await createAuthorizedClient(parties.caregiver, {displayName: 'Rosa Delgado'}, [
     'S5130',
-  );
+  ]);
   const harold = await createAuthorizedClient(parties.caregiver, {displayName: 'Harold Nakamura'});
   await saveRecords(
     'visits',

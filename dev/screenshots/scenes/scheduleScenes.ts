@@ -1,7 +1,7 @@
 import {HOUR_MS, MINUTE_MS} from '../../../domain/calendar';
-import {createClient, createVisit, updateRecord} from '../../agencyConsole';
+import {createAuthorizedClient, createClient, createVisit, updateRecord} from '../../agencyConsole';
 import type {AppDriver} from '../appDriver';
-import {createAuthorizedClient, createParties, getSceneTime, type Scene} from '../sceneData';
+import {createParties, getSceneTime, type Scene} from '../sceneData';
 
 const CARE_NOTES =
   'Use the side door. Help with bathing and breakfast. Her walker is in the hall closet.';
@@ -38,8 +38,10 @@ async function captureWholeVisit(app: AppDriver): Promise<void> {
   const {t} = app;
   const parties = await createParties();
   const {caregiver} = parties;
-  const harold = await createAuthorizedClient(caregiver, {displayName: 'Harold Nakamura'}, 'S5125');
-  const rosa = await createAuthorizedClient(caregiver, {displayName: 'Rosa Delgado'}, 'S5130');
+  const harold = await createAuthorizedClient(caregiver, {displayName: 'Harold Nakamura'}, [
+    'S5125',
+  ]);
+  const rosa = await createAuthorizedClient(caregiver, {displayName: 'Rosa Delgado'}, ['S5130']);
   await createVisit(parties, {scheduledStart: getSceneTime(), careNotes: CARE_NOTES});
   await createVisit(
     {caregiver, client: harold},
