@@ -1,10 +1,14 @@
+// Usage: npm run bundle -- [android] [ios]
 import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {mkdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import * as z from 'zod';
 import {PROJECT_DIRECTORY} from '../process/paths';
-import {assertAndroidBytecodeSize, assertNoDevSources} from './bundleChecks';
+import {runScript, SetupError} from '../process/runScript';
+import {assertAndroidBytecodeSize, assertNoDevSources, getFileSizeKb} from './bundleChecks';
 
-type PlatformName = 'android' | 'ios';
+const platformSchema = z.enum(['android', 'ios']);
+type PlatformName = z.infer<typeof platformSchema>;
 
 const REACT_NATIVE_CLI = path.join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js');
 const HERMESC = path.join(
@@ -49,10 +53,6 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
   );
 }
 
-function getFileSizeKb(filePath: string): number {
-  return Math.ceil(statSync(filePath).size / 1024);
-}
-
 function buildReleaseBundle(platform: PlatformName): void {
   const outputDirectory = path.join(PROJECT_DIRECTORY, 'build', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
@@ -71,5 +71,12 @@ function buildReleaseBundle(platform: PlatformName): void {
   }
 }
 
-buildReleaseBundle('android');
-buildReleaseBundle('ios');
+function parsePlatforms(args: string[]): PlatformName[] {
+  const platforms = z.array(platformSchema).safeParse(args);
+  if (!platforms.success) {
+    throw new SetupError(`A platform must be android or ios: args=${args.join(' ')}`);
+  }
+  return args.length === 0 ? platformSchema.options : platforms.data;
+}
+
+runScript(async () => parsePlatforms(process.argv.slice(2)).forEach(buildReleaseBundle));

@@ -1,6 +1,11 @@
+import {statSync} from 'node:fs';
 import path from 'node:path';
 
 export const MAX_ANDROID_BYTECODE_KB = 3_900;
+
+export function getFileSizeKb(filePath: string): number {
+  return Math.ceil(statSync(filePath).size / 1024);
+}
 
 /** `sources` are the absolute paths in a Metro source map. */
 export function assertNoDevSources(sources: string[], projectRoot: string): void {
