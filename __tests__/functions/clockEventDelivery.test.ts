@@ -3,7 +3,7 @@ import {handleClockEventCreated} from '../../functions/src/clockEventQueue';
 import {buildClockEventDocument, getRelativeTime} from '../support/serverDocuments';
 import {
   DELIVERIES,
-  readCurrent,
+  readDocumentData,
   readResults,
   setUpServerEnvironment,
 } from '../support/serverEnvironment';
@@ -32,8 +32,11 @@ describe.each(DELIVERIES)('with triggers delivered %s', (_title, deliver) => {
     await deliver(runHandler, events);
 
     expect(await readResults(events)).toEqual(['sent', 'sent', 'sent', 'sent']);
-    expect(await readCurrent(visit)).toMatchObject({evvStatus: 'verified', durationMinutes: 120});
-    expect(await readCurrent(secondVisit)).toMatchObject({
+    expect(await readDocumentData(visit)).toMatchObject({
+      evvStatus: 'verified',
+      durationMinutes: 120,
+    });
+    expect(await readDocumentData(secondVisit)).toMatchObject({
       evvStatus: 'verified',
       durationMinutes: 90,
     });
@@ -48,7 +51,7 @@ describe.each(DELIVERIES)('with triggers delivered %s', (_title, deliver) => {
     await deliver(runHandler, events);
 
     expect(await readResults(events)).toEqual(['sent', 'visit_not_scheduled']);
-    expect((await readCurrent(visit)).clockInId).toBe(events[0].id);
+    expect((await readDocumentData(visit)).clockInId).toBe(events[0].id);
   });
 
   it('accepts the first of two phones that clock in to different visits', async () => {
@@ -85,7 +88,7 @@ it('case 9: applies events in upload order when the clock was set back', async (
 
   await runHandler(await uploadClockEvent(owner, visit, 'out', -120));
 
-  expect(await readCurrent(visit)).toMatchObject({durationMinutes: 0, evvStatus: 'exception'});
+  expect(await readDocumentData(visit)).toMatchObject({durationMinutes: 0, evvStatus: 'exception'});
 });
 
 it('case 12: continues with the next event after a cancelled visit', async () => {

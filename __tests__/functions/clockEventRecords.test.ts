@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Timestamp} from 'firebase-admin/firestore';
 import {handleClockEventCreated} from '../../functions/src/clockEventQueue';
 import {buildAuthorizationDocument, getRelativeTime} from '../support/serverDocuments';
-import {readCurrent, readResults, setUpServerEnvironment} from '../support/serverEnvironment';
+import {readDocumentData, readResults, setUpServerEnvironment} from '../support/serverEnvironment';
 
 const {firestore, logWarning, createDocument, createOwner, createVisit, uploadClockEvent} =
   setUpServerEnvironment();
@@ -18,7 +18,7 @@ beforeEach(async () => {
 async function processEvent(targetVisit, type, offsetMinutes, overrides = {}) {
   const event = await uploadClockEvent(owner, targetVisit, type, offsetMinutes, overrides);
   await handleClockEventCreated(firestore, event);
-  return readCurrent(event);
+  return readDocumentData(event);
 }
 
 async function completeVisit(clockInOffset, clockOutOffset) {
@@ -36,7 +36,7 @@ describe('the event document', () => {
 
     await handleClockEventCreated(firestore, event);
 
-    expect(await readCurrent(event)).toEqual({
+    expect(await readDocumentData(event)).toEqual({
       ...event.data(),
       ...expectedResult,
       exceptionCodes: [],
@@ -77,14 +77,14 @@ describe('the visit document', () => {
     await processEvent(visit, 'in', -120);
     await processEvent(visit, 'out', -60);
 
-    expect(await readCurrent(visit)).toMatchObject({...fields, evvStatus: 'verified'});
+    expect(await readDocumentData(visit)).toMatchObject({...fields, evvStatus: 'verified'});
   });
 
   it('stores the time of each summary as a Timestamp', async () => {
     await processEvent(visit, 'in', -120);
     await processEvent(visit, 'out', -60);
 
-    expect(await readCurrent(visit)).toMatchObject({
+    expect(await readDocumentData(visit)).toMatchObject({
       clockInSummary: {deviceTime: Timestamp.fromDate(getRelativeTime(-120))},
       clockOutSummary: {deviceTime: Timestamp.fromDate(getRelativeTime(-60))},
     });
@@ -95,7 +95,7 @@ describe('the visit document', () => {
 
     await processEvent(visit, 'out', -60);
 
-    expect(await readCurrent(visit)).toMatchObject({
+    expect(await readDocumentData(visit)).toMatchObject({
       state: 'completed',
       evvStatus: 'exception',
       durationMinutes: null,

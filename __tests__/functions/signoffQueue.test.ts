@@ -2,7 +2,7 @@ import {handleSignoffCreated} from '../../functions/src/signoffQueue';
 import {buildClientDocument, buildSignoffDocument} from '../support/serverDocuments';
 import {
   DELIVERIES,
-  readCurrent,
+  readDocumentData,
   readResults,
   setUpServerEnvironment,
 } from '../support/serverEnvironment';
@@ -24,7 +24,7 @@ it('adds only the result fields to an accepted sign-off', async () => {
 
   await runHandler(signoff);
 
-  expect(await readCurrent(signoff)).toEqual({
+  expect(await readDocumentData(signoff)).toEqual({
     ...signoff.data(),
     syncState: 'sent',
     rejectReason: null,

@@ -15,6 +15,7 @@ export async function startScenario() {
     hasClockMoved: false,
     outageFault: null,
     scheduledFaults: [],
+    /** How many storage writes succeed before one fails. */
     remainingWriteCount: Infinity,
     reachedStates: new Set(),
   };
@@ -22,8 +23,14 @@ export async function startScenario() {
     const index = scenario.scheduledFaults.findIndex(scheduled => scheduled.method === method);
     return index < 0 ? scenario.outageFault : scenario.scheduledFaults.splice(index, 1)[0].fault;
   };
-  scenario.phone.shouldFailStorageCall = method =>
-    ['setMany', 'removeMany'].includes(method) && scenario.remainingWriteCount-- === 0;
+  scenario.phone.shouldFailStorageCall = method => {
+    if (!['setMany', 'removeMany'].includes(method)) {
+      return false;
+    }
+    const shouldFail = scenario.remainingWriteCount === 0;
+    scenario.remainingWriteCount = shouldFail ? Infinity : scenario.remainingWriteCount - 1;
+    return shouldFail;
+  };
   return scenario;
 }
 
@@ -31,7 +38,7 @@ function selectCandidate(candidates, candidateIndex) {
   return candidates[candidateIndex % candidates.length];
 }
 
-function noteIfPending({phone, reachedStates}, state) {
+function recordStateIfPending({phone, reachedStates}, state) {
   if (phone.getSession() !== null && phone.getView().pendingCount > 0) {
     reachedStates.add(state);
   }
@@ -111,7 +118,7 @@ const CAREGIVER_COMMANDS = {
   },
 
   async switchAccount(scenario) {
-    noteIfPending(scenario, 'switch_with_pending_events');
+    recordStateIfPending(scenario, 'switch_with_pending_events');
     scenario.account = ACCOUNTS.find(account => account !== scenario.account);
     if ((await scenario.phone.signOut()) !== 'crashed') {
       await openSession(scenario);
@@ -121,7 +128,7 @@ const CAREGIVER_COMMANDS = {
 
 const ENVIRONMENT_COMMANDS = {
   async restart(scenario) {
-    noteIfPending(scenario, 'restart_with_pending_events');
+    recordStateIfPending(scenario, 'restart_with_pending_events');
     await scenario.phone.restart();
   },
   scheduleCrash: ({phone}, {checkpointCount}) => phone.scheduleCrash(checkpointCount),
@@ -180,7 +187,7 @@ export async function runCommand(scenario, command) {
   }
   while (phone.hasCrashed()) {
     await phone.restart();
-    noteIfPending(scenario, 'crash_with_pending_events');
+    recordStateIfPending(scenario, 'crash_with_pending_events');
   }
 }
 

@@ -13,13 +13,13 @@ const OPERATORS = {
   'array-contains': (actual, expected) => actual.includes(expected),
 };
 
-function toStoredValue(value) {
+function serializeValue(value) {
   return value instanceof Date ? value.getTime() : value;
 }
 
 function matchesFilter(document, [fieldPath, operator, value]) {
   const actual = fieldPath.split('.').reduce((parent, field) => parent?.[field] ?? null, document);
-  return OPERATORS[operator](actual, toStoredValue(value));
+  return OPERATORS[operator](actual, serializeValue(value));
 }
 
 function assertAllowed(isAllowed) {
@@ -170,7 +170,10 @@ export function createMemoryServer() {
       if (refusal !== null) {
         throw new BackendError(refusal, `The write is refused: id=${id}`);
       }
-      const entries = Object.entries(fields).map(([field, value]) => [field, toStoredValue(value)]);
+      const entries = Object.entries(fields).map(([field, value]) => [
+        field,
+        serializeValue(value),
+      ]);
       saveRecord(collection, {...Object.fromEntries(entries), id, serverTime: Date.now()});
       uploads.push({collection, id});
       unprocessedUploads.push({collection, id});

@@ -80,13 +80,13 @@ export function setUpServerEnvironment() {
   };
 }
 
-export async function readCurrent(snapshot) {
+export async function readDocumentData(snapshot) {
   return (await snapshot.ref.get()).data();
 }
 
 /** Returns each upload's `rejectReason`, or else its `syncState`. */
 export async function readResults(snapshots) {
-  const uploads = await Promise.all(snapshots.map(readCurrent));
+  const uploads = await Promise.all(snapshots.map(readDocumentData));
   return uploads.map(upload => upload.rejectReason ?? upload.syncState);
 }
 
