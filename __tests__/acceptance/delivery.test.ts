@@ -64,7 +64,7 @@ describe('an agency change while both events are queued', () => {
     await waitForSync();
   }
 
-  it('case 12: a cancelled visit is one rejected row, and the next clock-in is sent', async () => {
+  it('case 12: the clock-in that follows a cancelled visit’s events is sent', async () => {
     await clockIn();
     await expectText('3 pending');
 
@@ -75,6 +75,13 @@ describe('an agency change while both events are queued', () => {
       {type: 'out', syncState: 'rejected'},
       {type: 'in', syncState: 'sent'},
     ]);
+  });
+
+  it('case 12: a cancelled visit is one rejected row', async () => {
+    await clockIn();
+
+    await changeVisitAndSync({state: 'cancelled'});
+
     await expectText(REJECTION_TITLE);
     await openTab('History');
     await expectRole(

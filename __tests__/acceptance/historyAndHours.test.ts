@@ -126,7 +126,8 @@ describe('Hours', () => {
     await expectText('No completed visits yet.');
   });
 
-  it('case 3: keeps an overnight visit on Schedule, and counts it on its clock-in day', async () => {
+  /** Clocks in on Saturday at 22:00, and resumes the app on Sunday at 5:00. */
+  async function startOvernightVisit() {
     const scenario = await createVisitScenario({
       time: '2027-01-09T22:00-05:00',
       visit: {scheduledEnd: Date.parse('2027-01-10T06:00-05:00')},
@@ -138,8 +139,19 @@ describe('Hours', () => {
     scenario.device.clock.setTime(Date.parse('2027-01-10T05:00-05:00'));
     resumeApp();
     await expectText(/^Last updated 5:00 AM/);
+    return scenario;
+  }
+
+  it('case 3: keeps an overnight visit on Schedule after midnight', async () => {
+    await startOvernightVisit();
+
     await expectRole('button', 'Clock Out');
-    await clockOutAfter(scenario.device, 60);
+  });
+
+  it('case 3: counts an overnight visit on its clock-in day', async () => {
+    const {device} = await startOvernightVisit();
+
+    await clockOutAfter(device, 60);
     await openTab('Hours');
 
     await expectText('Jan 10 – 16');

@@ -148,19 +148,29 @@ describe('loss of access', () => {
     await expectWholeVisitSent(caregiver);
   });
 
-  it('lists the unsent times after a deactivation, and sends them if access returns', async () => {
+  async function deactivateWithQueuedVisit() {
     allowConsoleMessage(/error=denied$/);
     const {device, caregiver} = await queueWholeVisit();
     await updateRecord('caregivers', caregiver.id, {active: false});
-
     reconnectNetwork(device);
     await expectRole('alert', 'Your agency has deactivated this login.');
+    return caregiver;
+  }
+
+  it('lists the unsent times after a deactivation', async () => {
+    await deactivateWithQueuedVisit();
+
     await expectText(/^Tue, Jan 5, 9:00 AM/);
     await expectText(/^Tue, Jan 5, 11:00 AM/);
     await expectRole('button', 'Call agency');
+  });
+
+  it('sends the unsent times after a reactivation', async () => {
+    const caregiver = await deactivateWithQueuedVisit();
 
     await updateRecord('caregivers', caregiver.id, {active: true});
     await signIn(caregiver);
+
     await expectWholeVisitSent(caregiver);
   });
 });

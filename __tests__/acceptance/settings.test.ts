@@ -27,19 +27,28 @@ it('shows the caregiver, the agency and the pending count', async () => {
   await expectText('0 pending');
 });
 
-it('reports a failed sync, and sends the queue on "Sync now"', async () => {
-  await launchAndSignIn(await createVisitScenario());
-  disconnectNetwork();
-  await clockIn();
-  await pressButton('Settings');
-  await expectRole('alert', 'We could not reach your agency');
-  await expectText('1 pending');
+describe('after an offline clock-in', () => {
+  beforeEach(async () => {
+    await launchAndSignIn(await createVisitScenario());
+    disconnectNetwork();
+    await clockIn();
+    await pressButton('Settings');
+  });
 
-  setAirplaneMode(false);
-  await pressButton('Sync now');
+  it('reports the failed sync', async () => {
+    await expectRole('alert', 'We could not reach your agency');
+    await expectText('1 pending');
+  });
 
-  await expectRole('button', 'Syncing…');
-  await expectText('0 pending');
+  it('sends the queue on "Sync now"', async () => {
+    await expectRole('alert', 'We could not reach your agency');
+    setAirplaneMode(false);
+
+    await pressButton('Sync now');
+
+    await expectRole('button', 'Syncing…');
+    await expectText('0 pending');
+  });
 });
 
 it('dials the agency', async () => {

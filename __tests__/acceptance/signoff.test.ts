@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createSignoff, listSignoffs} from '../../dev/agencyConsole';
-import {HOUR_MS} from '../../domain/calendar';
+import {getRelativeDayStartTime, HOUR_MS, MINUTE_MS} from '../../domain/calendar';
 import {disconnectNetwork, reconnectNetwork} from '../support/appHarness';
 import {allowConsoleMessage} from '../support/consoleGuard';
 import {createScenario, TUESDAY_9_AM} from '../support/scenario';
@@ -113,10 +113,11 @@ it('says why a sign-off was not accepted', async () => {
 });
 
 it('shows the existing time when another phone signed off first', async () => {
-  const scenario = await openSignoff(await createLiveInScenario({time: TUESDAY_9_AM}));
+  const scenario = await openSignoff(await createLiveInScenario());
+  const dayStartTime = getRelativeDayStartTime(Date.now(), 0, scenario.agency.timezone);
   disconnectNetwork();
   await signOff();
-  await createSignoff(scenario, {signedAt: Date.parse('2027-01-05T07:15-05:00')});
+  await createSignoff(scenario, {signedAt: dayStartTime + 7 * HOUR_MS + 15 * MINUTE_MS});
 
   reconnectNetwork(scenario.device);
 

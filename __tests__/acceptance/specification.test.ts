@@ -1,3 +1,4 @@
+// Each "check N" is one of the product's 12 acceptance criteria, run through the app's screens.
 import {screen, waitFor} from '@testing-library/react-native';
 import {
   createAuthorization,
