@@ -9,7 +9,8 @@ import {Notice} from '../../src/components/Notice';
 import {SelectField} from '../../src/components/SelectField';
 import {ModalSheet} from '../../src/components/Sheet';
 import {TextField} from '../../src/components/TextField';
-import {ToastProvider, useToast} from '../../src/components/Toast';
+import {ToastProvider} from '../../src/components/Toast';
+import {useToast} from '../../src/hooks/useToast';
 import {createI18n} from '../../src/i18n';
 import {ErrorBoundary} from '../../src/screens/launch/ErrorBoundary';
 
@@ -152,6 +153,7 @@ describe('a toast', () => {
 describe('ErrorBoundary', () => {
   let isFailing;
   let errorSpy;
+  let infoSpy;
 
   function UnreliableScreen() {
     if (isFailing) {
@@ -163,6 +165,7 @@ describe('ErrorBoundary', () => {
   beforeEach(() => {
     // React reports every caught render error on the console.
     errorSpy = jest.spyOn(console, 'error').mockImplementation();
+    infoSpy = jest.spyOn(console, 'info').mockImplementation();
     isFailing = true;
     renderComponent(
       <ErrorBoundary>
@@ -171,7 +174,14 @@ describe('ErrorBoundary', () => {
     );
   });
 
-  afterEach(() => errorSpy.mockRestore());
+  afterEach(() => {
+    errorSpy.mockRestore();
+    infoSpy.mockRestore();
+  });
+
+  it('logs the error without its message', () => {
+    expect(infoSpy.mock.calls).toEqual([['Cannot render a screen: error=Error']]);
+  });
 
   it('says that saved events are safe', () => {
     expect(
@@ -202,6 +212,7 @@ describe('CallAgencyButton', () => {
   });
 
   it('shows the number on a device without a dialer', async () => {
+    const infoSpy = jest.spyOn(console, 'info').mockImplementation();
     Linking.openURL.mockRejectedValueOnce(new Error('No activity handles the tel scheme'));
     renderComponent(<CallAgencyButton phoneNumber="(518) 555-0142" />);
 
@@ -210,6 +221,8 @@ describe('CallAgencyButton', () => {
     expect(
       screen.getByText('This phone cannot make the call. The number is (518) 555-0142.'),
     ).toBeOnTheScreen();
+    expect(infoSpy.mock.calls).toEqual([['Cannot open the dialer: error=Error']]);
+    infoSpy.mockRestore();
   });
 
   it('is absent without a phone number', () => {
