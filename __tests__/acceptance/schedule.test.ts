@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {createAuthorization, createVisit, updateRecord} from '../../dev/agencyConsole';
 import {DAY_MS, MINUTE_MS} from '../../domain/calendar';
 import {launchApp, resumeApp} from '../support/appHarness';
+import {allowConsoleMessage} from '../support/consoleGuard';
 import {
   createScenario,
   createVisitScenario,
@@ -40,6 +41,7 @@ describe('the list', () => {
   });
 
   it('case 19: shows four of five visits, and a notice about the malformed one', async () => {
+    allowConsoleMessage(/^Cannot parse document: id=visit-[\w-]+, fields=state: /);
     const scenario = await createScenario({time: TUESDAY_9_AM});
     for (const state of ['scheduled', 'missed', 'on_hold', 'cancelled', 'scheduled']) {
       await createVisit(scenario, {scheduledStart: WEDNESDAY_1_PM, state});
