@@ -52,6 +52,11 @@ module.exports = {
   },
   overrides: [
     {
+      // React Native installs its URL class as a global and does not export it.
+      files: ['__tests__/device/reactNativeUrl.test.ts'],
+      rules: {'@react-native/no-deep-imports': 'off'},
+    },
+    {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
       excludedFiles: ['__tests__/**'],
