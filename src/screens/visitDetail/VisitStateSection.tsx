@@ -44,7 +44,11 @@ export function VisitStateSection({visit}: {visit: VisitView}): ReactElement | n
             {...STATUS_STYLES[visit.state]}
             isAnnounced={false}
             title={t(`visit.${visit.state}Title`)}
-            body={t(`visit.${visit.state}Body`)}
+            body={t(
+              visit.clockInSummary
+                ? 'outcomes.rejectedMidVisitNextStep'
+                : `visit.${visit.state}Body`,
+            )}
           />
           <CallOwnAgencyButton />
         </Card>
