@@ -25,8 +25,12 @@ export type ClockRejectReason =
 export type SignoffRejectReason =
   'invalid_record' | 'not_live_in_client' | 'day_mismatch' | 'duplicate_signoff';
 
+/** Why an accepted event no longer counts. Only the phone derives these. */
+export type VoidReason = 'visit_not_found' | 'visit_cancelled' | 'visit_reset';
+
 /** The phone sets `permission_denied` when the security rules refuse a write. */
-export type RejectReason = ClockRejectReason | SignoffRejectReason | 'permission_denied';
+export type RejectReason =
+  ClockRejectReason | SignoffRejectReason | VoidReason | 'permission_denied';
 
 export const LOCATION_REASONS = ['client out of home', 'GPS problem', 'other'] as const;
 export const NO_FIX_REASON = 'location unavailable';

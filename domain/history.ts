@@ -26,7 +26,7 @@ export function buildHistory(
     }));
   const rejectedRows = rejectedVisits.map((rejectedVisit): HistoryRow => ({
     kind: 'rejected',
-    key: `rejected/${rejectedVisit.visitId}`,
+    key: `rejected/${rejectedVisit.attemptId}`,
     time: rejectedVisit.time,
     rejectedVisit,
   }));

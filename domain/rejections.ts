@@ -3,10 +3,11 @@ import {isClockEntry, isSignoffEntry, type QueueEntry, type SignoffEntry} from '
 import type {ClockSummary, Visit} from './records';
 import {createManualVisit} from './visitTransition';
 import {createVisitViewFactory, type ClientRecords, type VisitView} from './visitView';
-import {isWorkedVisit} from './voidedVisit';
 
-/** The rejected events of one visit. */
+/** The rejected events of one attempt at a visit: a clock-in, a clock-out, or both. */
 export interface RejectedVisit {
+  /** The id of the attempt's clock-in, or else of its clock-out. */
+  attemptId: string;
   visitId: string;
   /** The source of the names. Null when another phone made the events and the visit is gone. */
   visit: VisitView | null;
@@ -23,6 +24,8 @@ export interface RejectedVisit {
 
 interface RejectedEvent {
   event: ClockEvent;
+  /** The id of the clock-in that a clock-out belongs to, if known. */
+  clockInId: string | null;
   rejectReason: string | null;
   distanceM: number | null;
   visit: Visit | null;
@@ -41,6 +44,7 @@ function listRejectedEvents(
 ): RejectedEvent[] {
   const localEvents = entries.filter(isClockEntry).map(entry => ({
     event: entry.record,
+    clockInId: entry.visitSnapshot.clockInId,
     rejectReason: entry.rejectReason,
     distanceM: entry.distanceM,
     visit: entry.visitSnapshot,
@@ -52,6 +56,13 @@ function listRejectedEvents(
     .sort((first, second) => first.deviceTime - second.deviceTime);
   const remoteEvents = remoteDocuments.map(event => ({
     event,
+    clockInId:
+      remoteDocuments
+        .filter(
+          ({type, visitId, deviceTime}) =>
+            type === 'in' && visitId === event.visitId && deviceTime <= event.deviceTime,
+        )
+        .at(-1)?.id ?? null,
     rejectReason: event.rejectReason,
     distanceM: null,
     visit:
@@ -60,15 +71,6 @@ function listRejectedEvents(
     hasNotice: false,
   }));
   return [...localEvents, ...remoteEvents];
-}
-
-/** True for the event of a voided visit that the agency has restored. */
-function isCountedEvent({id}: ClockEvent, visit: Visit | undefined): boolean {
-  return (
-    visit !== undefined &&
-    isWorkedVisit(visit) &&
-    (id === visit.clockInId || id === visit.clockOutId)
-  );
 }
 
 export function buildRejectedVisits(
@@ -81,11 +83,12 @@ export function buildRejectedVisits(
   const rejectedVisits = new Map<string, RejectedVisit>();
   for (const rejected of listRejectedEvents(entries, records.rejectedEvents, visitsById)) {
     const {event, rejectReason} = rejected;
-    const currentVisit = visitsById.get(event.visitId);
-    if (rejectReason === null || isCountedEvent(event, currentVisit)) {
+    if (rejectReason === null) {
       continue;
     }
-    const rejectedVisit = rejectedVisits.get(event.visitId) ?? {
+    const attemptId = event.type === 'in' ? event.id : (rejected.clockInId ?? event.id);
+    const rejectedVisit = rejectedVisits.get(attemptId) ?? {
+      attemptId,
       visitId: event.visitId,
       visit: rejected.visit && createView(rejected.visit),
       rejectReason,
@@ -93,7 +96,7 @@ export function buildRejectedVisits(
       // A rejected clock-out is shown with the clock-in that was accepted before it.
       clockIn: event.type === 'out' ? (rejected.visit?.clockInSummary ?? null) : null,
       clockOut: null,
-      isCompleted: currentVisit?.state === 'completed',
+      isCompleted: visitsById.get(event.visitId)?.state === 'completed',
       noticeEntryIds: [],
     };
     const summaryField = event.type === 'in' ? 'clockIn' : 'clockOut';
@@ -101,7 +104,7 @@ export function buildRejectedVisits(
     if (rejected.hasNotice) {
       rejectedVisit.noticeEntryIds.push(event.id);
     }
-    rejectedVisits.set(event.visitId, rejectedVisit);
+    rejectedVisits.set(attemptId, rejectedVisit);
   }
   return [...rejectedVisits.values()];
 }

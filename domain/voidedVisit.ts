@@ -1,5 +1,5 @@
-import type {ClockType} from './clockEvent';
-import type {ClockRejectReason} from './codes';
+import type {ClockEvent, ClockType} from './clockEvent';
+import type {VoidReason} from './codes';
 import type {ClockEntry} from './queueEntry';
 import type {ClockSummary, Visit} from './records';
 import type {VisitView} from './visitView';
@@ -11,32 +11,42 @@ export function isWorkedVisit({state}: Visit): boolean {
   return state === 'in_progress' || state === 'completed';
 }
 
-/** `visit` is the server's record after an event was accepted, or undefined when it is gone. */
-export function findVoidReason(visit: Visit | undefined): ClockRejectReason | null {
+/** `visit` is the server's record after the event was accepted, or undefined when it is gone. */
+export function findVoidReason(eventId: string, visit: Visit | undefined): VoidReason | null {
   if (visit === undefined) {
     return 'visit_not_found';
   }
   if (visit.state === 'cancelled') {
     return 'visit_cancelled';
   }
-  return isWorkedVisit(visit) ? null : 'visit_not_scheduled';
+  const isCounted =
+    visit.state === 'completed' || (visit.state === 'in_progress' && visit.clockInId === eventId);
+  return isCounted ? null : 'visit_reset';
 }
 
-/** Returns a rejected entry for each accepted event of `visit`, as it was before it was voided. */
+/** Returns whether `visit` counts an event that was voided before. */
+export function isRestoredEvent({id}: ClockEvent, visit: Visit | undefined): boolean {
+  return (
+    (visit?.clockInId === id || visit?.clockOutId === id) && findVoidReason(id, visit) === null
+  );
+}
+
+/** Returns a rejected entry for each accepted event of `formerVisit` that `visit` does not count. */
 export function createVoidedEntries(
-  visit: VisitView,
-  rejectReason: ClockRejectReason,
+  formerVisit: VisitView,
+  visit: Visit | undefined,
 ): ClockEntry[] {
   function createEntries(
     type: ClockType,
     id: string | null,
     summary: ClockSummary | null,
   ): ClockEntry[] {
-    if (id === null || summary === null) {
+    const rejectReason = id && findVoidReason(id, visit);
+    if (!id || !rejectReason || summary === null) {
       return [];
     }
     const {deviceTime, lat, lng, accuracyM, distanceM, exceptionNote} = summary;
-    const {id: visitId, agencyId, caregiverId} = visit;
+    const {id: visitId, agencyId, caregiverId} = formerVisit;
     const entry: ClockEntry = {
       collection: 'clockEvents',
       record: {
@@ -56,7 +66,7 @@ export function createVoidedEntries(
         manualVisit: null,
       },
       distanceM,
-      visitSnapshot: {...visit, careNotes: null},
+      visitSnapshot: {...formerVisit, careNotes: null},
       sortKey: deviceTime,
       rejectReason,
       isNoticeDismissed: false,
@@ -64,7 +74,7 @@ export function createVoidedEntries(
     return [entry];
   }
   return [
-    ...createEntries('in', visit.clockInId, visit.clockInSummary),
-    ...createEntries('out', visit.clockOutId, visit.clockOutSummary),
+    ...createEntries('in', formerVisit.clockInId, formerVisit.clockInSummary),
+    ...createEntries('out', formerVisit.clockOutId, formerVisit.clockOutSummary),
   ];
 }

@@ -30,7 +30,7 @@ describe('a visit that the agency voids after its events were accepted', () => {
   it.each([
     [{state: 'cancelled'}, 'visit_cancelled'],
     [{caregiverId: 'caregiver-2'}, 'visit_not_found'],
-    [{state: 'missed'}, 'visit_not_scheduled'],
+    [{state: 'missed'}, 'visit_reset'],
   ])('gets a notice with the clock-in after the change %j', async (changes, rejectReason) => {
     const {server, phone, clockIn} = await startWithOpenVisit();
     changeVisit(server, changes);
@@ -90,7 +90,63 @@ describe('a visit that the agency voids after its events were accepted', () => {
     changeVisit(server, {state: 'in_progress'});
     await phone.refresh();
 
-    expect(phone.getView().rejectedVisits).toEqual([]);
+    expect(phone.getView().entries).toEqual([]);
+  });
+
+  it('gets a new notice when the agency voids it a second time', async () => {
+    const {server, phone, clockIn} = await startWithOpenVisit();
+    changeVisit(server, {caregiverId: 'caregiver-2'});
+    await phone.refresh();
+    await phone.waitForResult(phone.getSession().queue.dismissNotices([clockIn.id]));
+    changeVisit(server, {caregiverId: 'caregiver-1'});
+    await phone.refresh();
+
+    changeVisit(server, {state: 'cancelled'});
+    await phone.refresh();
+
+    expect(phone.getView().rejectedVisits).toMatchObject([
+      {rejectReason: 'visit_cancelled', noticeEntryIds: [clockIn.id]},
+    ]);
+  });
+
+  it('gets a notice when it was cancelled while the caregiver was signed out', async () => {
+    const {server, phone} = await startWithCompletedVisit();
+    await phone.signOut();
+    changeVisit(server, {state: 'cancelled'});
+
+    await phone.signIn('maria');
+    await phone.waitUntilSynced();
+
+    expect(phone.getView().rejectedVisits).toMatchObject([{rejectReason: 'visit_cancelled'}]);
+  });
+
+  it('keeps the clock-out when the agency reopens it', async () => {
+    const {server, phone} = await startWithCompletedVisit();
+    const {clockOutId} = server.getRecord('visits', 'visit-1');
+    changeVisit(server, {state: 'in_progress', clockOutId: null, clockOutSummary: null});
+
+    await phone.refresh();
+
+    expect(phone.getView().rejectedVisits).toMatchObject([
+      {rejectReason: 'visit_reset', noticeEntryIds: [clockOutId]},
+    ]);
+  });
+
+  it('keeps the times of two attempts apart', async () => {
+    const {server, phone, clockIn: firstClockIn} = await startWithOpenVisit();
+    changeVisit(server, {state: 'scheduled', clockInId: null, clockInSummary: null});
+    await phone.refresh();
+    await phone.suspend(30 * MINUTE_MS);
+    const secondClockIn = await phone.clockIn('visit-1');
+    await phone.waitUntilSynced();
+
+    changeVisit(server, {state: 'cancelled'});
+    await phone.refresh();
+
+    expect(phone.getView().rejectedVisits).toMatchObject([
+      {rejectReason: 'visit_reset', clockIn: {deviceTime: firstClockIn.time}},
+      {rejectReason: 'visit_cancelled', clockIn: {deviceTime: secondClockIn.time}},
+    ]);
   });
 });
 

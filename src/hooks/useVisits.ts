@@ -38,13 +38,20 @@ export function useAllVisits(): VisitView[] | null {
   );
 }
 
-/** `visits` supplies the names for events that another phone recorded. */
-export function useRejectedVisits(visits: VisitView[] | null): RejectedVisit[] {
-  const rejectedEvents = useRecords(records => records.rejectedEvents);
+export function useRejectedVisits(): RejectedVisit[] {
+  const cached = useRecords(
+    useShallow(({clients, authorizations, rejectedEvents, currentVisits, pastVisits}) => ({
+      clients,
+      authorizations,
+      rejectedEvents,
+      currentVisits,
+      pastVisits,
+    })),
+  );
   const entries = useQueueEntries();
-  const clientRecords = useClientRecords();
   return useMemo(
-    () => buildRejectedVisits(visits ?? [], entries, {...clientRecords, rejectedEvents}),
-    [visits, entries, clientRecords, rejectedEvents],
+    () =>
+      buildRejectedVisits([...(cached.pastVisits ?? []), ...cached.currentVisits], entries, cached),
+    [cached, entries],
   );
 }

@@ -1,6 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {HistoryRow} from '../../domain/history';
 
 export type TabParamList = {
   Schedule: undefined;
@@ -16,7 +15,8 @@ export type ClockConfirmParams =
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   VisitDetail: {visitId: string};
-  HistoryDetail: {kind: HistoryRow['kind']; visitId: string};
+  /** `attemptId` selects a rejected attempt. Without it, the completed visit is shown. */
+  HistoryDetail: {visitId: string; attemptId?: string};
   ClockConfirm: ClockConfirmParams;
   ManualVisit: undefined;
   Settings: undefined;

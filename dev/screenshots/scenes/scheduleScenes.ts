@@ -115,9 +115,33 @@ async function captureRejection(app: AppDriver): Promise<void> {
   await app.captureState('history-detail-not-accepted');
 }
 
+async function captureAgencyChanges(app: AppDriver): Promise<void> {
+  const {t} = app;
+  const parties = await createParties();
+  const visit = await createVisit(parties, {scheduledStart: getSceneTime()});
+  await app.signIn(parties.caregiver);
+  await app.clockPinnedVisit('in');
+  await app.page.getByText(t('sync.pending', {count: 1})).waitFor({state: 'hidden'});
+  await updateRecord('visits', visit.id, {state: 'cancelled'});
+  await app.openApp();
+  await app.waitForText(t('outcomes.rejection.visit_cancelled'));
+  await app.captureState('schedule-cancelled-while-open');
+  await app.captureVisitDetail(/Eleanor/, 'cancelled-while-open');
+
+  await updateRecord('visits', visit.id, {state: 'in_progress'});
+  await app.sendPushMessage();
+  await app.pressButton(t('common.clockOut'));
+  await app.page.getByRole('checkbox').click();
+  await updateRecord('visits', visit.id, {state: 'completed', durationMinutes: 120});
+  await app.pressButton(t('clock.confirm.out'));
+  await app.waitForText(t('outcomes.rejectedCompletedNextStep'));
+  await app.captureState('schedule-closed-by-agency');
+}
+
 export const SCHEDULE_SCENES: Scene[] = [
   captureFirstLoad,
   captureWholeVisit,
   captureOtherVisitStates,
   captureRejection,
+  captureAgencyChanges,
 ];

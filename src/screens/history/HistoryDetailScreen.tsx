@@ -69,13 +69,17 @@ function RejectedVisitDetail({rejectedVisit}: {rejectedVisit: RejectedVisit}): R
 
 export function HistoryDetailScreen({route}: RootScreenProps<'HistoryDetail'>): ReactElement {
   const {t} = useTranslation();
-  const {kind, visitId} = route.params;
+  const {visitId, attemptId} = route.params;
   const visits = useAllVisits();
-  const rejectedVisit = useRejectedVisits(visits).find(rejected => rejected.visitId === visitId);
+  const rejectedVisit = useRejectedVisits()
+    .filter(rejected =>
+      attemptId ? rejected.attemptId === attemptId : rejected.visitId === visitId,
+    )
+    .at(-1);
   const visit = visits?.find(({id, state}) => id === visitId && state === 'completed');
 
   function renderContent(): ReactElement {
-    if (kind === 'completed' && visit) {
+    if (attemptId === undefined && visit) {
       return <CompletedVisitDetail visit={visit} />;
     }
     // A pending visit also arrives here, when it is rejected while this screen is open.

@@ -19,14 +19,14 @@ export const HistoryListRow = memo(({row}: {row: HistoryRow}): ReactElement => {
   const navigation = useNavigation();
 
   if (row.kind === 'rejected') {
-    const {visit, visitId, clockIn, clockOut, rejectReason} = row.rejectedVisit;
+    const {attemptId, visit, visitId, clockIn, clockOut, rejectReason} = row.rejectedVisit;
     return (
       <VisitRow
         visit={visit}
         status={getStatus(t, 'rejected')}
         summary={formatClockTimes(t, formatters, clockIn, clockOut) ?? t('history.noDuration')}
         detail={describeRejection(t, rejectReason)}
-        onPress={() => navigation.navigate('HistoryDetail', {kind: row.kind, visitId})}
+        onPress={() => navigation.navigate('HistoryDetail', {visitId, attemptId})}
       />
     );
   }
@@ -41,7 +41,7 @@ export const HistoryListRow = memo(({row}: {row: HistoryRow}): ReactElement => {
       status={getVisitStatus(t, visit)}
       summary={formatWorkedDuration(t, formatters, visit)}
       detail={`${times} · ${getServiceName(visit)}`}
-      onPress={() => navigation.navigate('HistoryDetail', {kind: row.kind, visitId: visit.id})}
+      onPress={() => navigation.navigate('HistoryDetail', {visitId: visit.id})}
     />
   );
 });

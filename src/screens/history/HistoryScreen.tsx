@@ -27,7 +27,7 @@ export function HistoryScreen(): ReactElement {
   const lastUpdated = useLastUpdated();
   const {isRefreshing, refreshRecords} = useRefresh();
   const visits = useAllVisits();
-  const rejectedVisits = useRejectedVisits(visits);
+  const rejectedVisits = useRejectedVisits();
   const loadState = useHistoryLoadState(visits);
   const sections = useMemo(
     () =>

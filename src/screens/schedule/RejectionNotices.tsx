@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getAgencyDay} from '../../../domain/calendar';
 import {listSignoffNotices} from '../../../domain/rejections';
-import type {VisitView} from '../../../domain/visitView';
 import {Button} from '../../components/Button';
 import {CallAgencyButton} from '../../components/CallAgencyButton';
 import {Notice} from '../../components/Notice';
@@ -53,22 +52,22 @@ function RejectionNotice({title, body, entryIds}: RejectionNoticeProps): ReactEl
 }
 
 /** One notice for each rejected visit and sign-off, until the caregiver dismisses it. */
-export function RejectionNotices({visits}: {visits: VisitView[]}): ReactElement {
+export function RejectionNotices(): ReactElement {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const timezone = useRecords(records => records.agency.timezone);
-  const rejectedVisits = useRejectedVisits(visits).filter(
+  const rejectedVisits = useRejectedVisits().filter(
     ({noticeEntryIds}) => noticeEntryIds.length > 0,
   );
   const rejectedSignoffs = listSignoffNotices(useQueueEntries());
   return (
     <>
       {rejectedVisits.map(rejectedVisit => {
-        const {visitId, visit, time, clockIn, clockOut, rejectReason} = rejectedVisit;
+        const {attemptId, visit, time, clockIn, clockOut, rejectReason} = rejectedVisit;
         const client = visit?.clientName;
         return (
           <RejectionNotice
-            key={visitId}
+            key={attemptId}
             title={
               client ? t('outcomes.rejectedNoticeTitle', {client}) : t('outcomes.rejectedTitle')
             }

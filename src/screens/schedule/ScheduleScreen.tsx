@@ -83,7 +83,7 @@ export function ScheduleScreen(): ReactElement {
         header={
           <View style={styles.header}>
             <PendingBanner />
-            <RejectionNotices visits={visits} />
+            <RejectionNotices />
             {pinnedVisit && <PinnedVisitCard visit={pinnedVisit} currentTime={currentTime} />}
             <UnreadableRecordsNotice />
             <InvalidRecordsNotice count={invalidCount} />

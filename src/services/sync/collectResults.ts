@@ -67,7 +67,10 @@ async function refreshAffectedRecords(
     ) {
       return result;
     }
-    const rejectReason = findVoidReason(fetchedVisits.find(({id}) => id === entry.record.visitId));
+    const rejectReason = findVoidReason(
+      entry.record.id,
+      fetchedVisits.find(({id}) => id === entry.record.visitId),
+    );
     return rejectReason === null ? result : {entry, status: 'rejected', rejectReason};
   });
 }

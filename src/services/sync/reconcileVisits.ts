@@ -1,29 +1,34 @@
-import {queueEntrySchema} from '../../../domain/queueEntry';
+import {isClockEntry, isPendingEntry, queueEntrySchema} from '../../../domain/queueEntry';
 import type {Visit} from '../../../domain/records';
 import {createVisitViewFactory} from '../../../domain/visitView';
-import {createVoidedEntries, findVoidReason, isWorkedVisit} from '../../../domain/voidedVisit';
+import {createVoidedEntries, isRestoredEvent, isWorkedVisit} from '../../../domain/voidedVisit';
 import {mergeRecords} from './mergeRecords';
 import type {RecordReader} from './recordReader';
 import type {SyncContext} from './syncContext';
 
-/** An entry that is in the queue already is left to its own result. */
-async function recordVoidedVisits(
+/** Saves the events of `formerVisits` that no longer count, and removes those that count again. */
+async function updateVoidedEntries(
   {cache, queue}: SyncContext,
-  workedVisits: Visit[],
+  formerVisits: Visit[],
   visits: Visit[],
 ): Promise<void> {
   const visitsById = new Map(visits.map(visit => [visit.id, visit]));
-  const queuedIds = new Set(queue.getEntries().map(entry => entry.record.id));
+  const entries = queue.getEntries().filter(isClockEntry);
+  const queuedIds = new Set(entries.map(entry => entry.record.id));
   const createView = createVisitViewFactory(cache.getCurrentRecords());
-  const entries = workedVisits.flatMap(visit => {
-    const reason = findVoidReason(visitsById.get(visit.id));
-    return reason === null ? [] : createVoidedEntries(createView(visit), reason);
-  });
-  // Parsing strips the fields of the view, and leaves out a summary that no event can have made.
-  await queue.saveEntries(
-    entries
-      .filter(entry => !queuedIds.has(entry.record.id))
-      .flatMap(entry => queueEntrySchema.safeParse(entry).data ?? []),
+  const voidedEntries = formerVisits
+    .flatMap(visit => createVoidedEntries(createView(visit), visitsById.get(visit.id)))
+    // An entry that is in the queue already is left to its own result.
+    .filter(entry => !queuedIds.has(entry.record.id))
+    // Parsing strips the fields of the view, and leaves out a summary that no event can have made.
+    .flatMap(entry => queueEntrySchema.safeParse(entry).data ?? []);
+  await queue.saveEntries(voidedEntries);
+  await queue.removeEntries(
+    entries.filter(
+      entry =>
+        !isPendingEntry(entry) &&
+        isRestoredEvent(entry.record, visitsById.get(entry.record.visitId)),
+    ),
   );
 }
 
@@ -49,11 +54,15 @@ export async function reconcileVisits(
     [...fetchedVisits, ...(await reader.readVisits(absentIds))],
     isExpected,
   );
-  // An invalid visit has its own notice.
-  await recordVoidedVisits(
-    context,
-    workedVisits.filter(visit => !reader.invalidIds.has(visit.id)),
-    visits,
+  const keptVisits = new Set(visits);
+  // A cancelled or missed visit keeps its events, so it is checked even if it was never cached.
+  const formerVisitsById = new Map(
+    [
+      ...fetchedVisits.filter(({state}) => state === 'cancelled' || state === 'missed'),
+      // An invalid visit has its own notice, and an unchanged one is the same object.
+      ...workedVisits.filter(visit => !reader.invalidIds.has(visit.id) && !keptVisits.has(visit)),
+    ].map(visit => [visit.id, visit]),
   );
+  await updateVoidedEntries(context, [...formerVisitsById.values()], visits);
   return visits;
 }

@@ -53,6 +53,7 @@ export const outcomes = {
     not_live_in_client: 'You are not listed as this client’s live-in caregiver.',
     day_mismatch: 'The date on your phone did not match the day of the sign-off.',
     duplicate_signoff: 'You had already signed off for that day.',
+    visit_reset: 'Your agency changed this visit after you clocked.',
     permission_denied: 'Your agency’s system did not let your login save this.',
     unknown: 'Your agency’s system could not take this.',
   } satisfies Record<RejectReason | 'unknown', string>,

@@ -46,6 +46,7 @@ export const outcomes = {
     not_live_in_client: 'Usted no aparece como la persona que vive con este cliente y lo cuida.',
     day_mismatch: 'La fecha de su teléfono no coincidía con el día de la firma.',
     duplicate_signoff: 'Ya había firmado ese día.',
+    visit_reset: 'Su agencia cambió esta visita después de que usted marcó.',
     permission_denied: 'El sistema de su agencia no dejó guardar esto con su cuenta.',
     unknown: 'El sistema de su agencia no pudo recibir esto.',
   },
