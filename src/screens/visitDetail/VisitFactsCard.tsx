@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getVisitStartTime} from '../../../domain/visitTiming';
 import type {VisitView} from '../../../domain/visitView';
+import {isWorkedVisit} from '../../../domain/voidedVisit';
 import {Card, Divider} from '../../components/Card';
 import {InfoRow} from '../../components/InfoRow';
 import {getStatus} from '../../components/visit/visitStatus';
@@ -13,7 +14,8 @@ export function VisitFactsCard({visit}: {visit: VisitView}): ReactElement {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const dayLabel = useDayLabel(visit.scheduledStart ?? getVisitStartTime(visit));
-  const verification = visit.evvStatus === 'none' ? null : getStatus(t, visit.evvStatus);
+  const verification =
+    isWorkedVisit(visit) && visit.evvStatus !== 'none' ? getStatus(t, visit.evvStatus) : null;
   return (
     <Card>
       <InfoRow
