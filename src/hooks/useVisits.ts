@@ -20,6 +20,23 @@ export function useCurrentVisits(): VisitView[] {
   );
 }
 
+/** Finds a visit that was current. One from an earlier day becomes past when it is completed. */
+export function useVisit(visitId: string): VisitView | undefined {
+  const cachedVisit = useRecords(
+    ({currentVisits, pastVisits}) =>
+      currentVisits.find(({id}) => id === visitId) ?? pastVisits?.find(({id}) => id === visitId),
+  );
+  const entries = useQueueEntries();
+  const clientRecords = useClientRecords();
+  return useMemo(
+    () =>
+      buildVisitViews(cachedVisit ? [cachedVisit] : [], entries, clientRecords).find(
+        ({id}) => id === visitId,
+      ),
+    [cachedVisit, entries, clientRecords, visitId],
+  );
+}
+
 /** Every cached visit, or null while the past ones are read from storage. Refreshes a stale copy. */
 export function useAllVisits(): VisitView[] | null {
   const session = useSession();

@@ -9,7 +9,7 @@ import {ClockButton} from '../../components/visit/ClockButton';
 import {ClockEventsCard} from '../../components/visit/ClockEventsCard';
 import {OpenVisitNotice} from '../../components/visit/OpenVisitNotice';
 import {VisitNotFound} from '../../components/visit/VisitNotFound';
-import {useAllVisits, useCurrentVisits} from '../../hooks/useVisits';
+import {useCurrentVisits, useVisit} from '../../hooks/useVisits';
 import type {RootScreenProps} from '../../navigation/types';
 import {ClientCard} from './ClientCard';
 import {VisitFactsCard} from './VisitFactsCard';
@@ -34,9 +34,7 @@ function CareNotesCard({visit}: {visit: VisitView}): ReactElement {
 export function VisitDetailScreen({route}: RootScreenProps<'VisitDetail'>): ReactElement {
   const {t} = useTranslation();
   const currentVisits = useCurrentVisits();
-  // A visit from an earlier day leaves the current visits when it is completed.
-  const visits = useAllVisits() ?? currentVisits;
-  const visit = visits.find(({id}) => id === route.params.visitId);
+  const visit = useVisit(route.params.visitId);
   if (visit === undefined) {
     return (
       <StackScreen title={t('visit.title')}>
