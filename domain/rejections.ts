@@ -36,6 +36,17 @@ interface RejectionRecords extends ClientRecords {
   rejectedEvents: ClockEventDocument[];
 }
 
+/** `events` is in `deviceTime` order. */
+function findPrecedingClockInId(
+  events: ClockEvent[],
+  {visitId, deviceTime}: ClockEvent,
+): string | null {
+  const clockIns = events.filter(
+    event => event.type === 'in' && event.visitId === visitId && event.deviceTime <= deviceTime,
+  );
+  return clockIns.at(-1)?.id ?? null;
+}
+
 /** The queue holds this phone's rejections. The server also knows those of other phones. */
 function listRejectedEvents(
   entries: QueueEntry[],
@@ -56,13 +67,7 @@ function listRejectedEvents(
     .sort((first, second) => first.deviceTime - second.deviceTime);
   const remoteEvents = remoteDocuments.map(event => ({
     event,
-    clockInId:
-      remoteDocuments
-        .filter(
-          ({type, visitId, deviceTime}) =>
-            type === 'in' && visitId === event.visitId && deviceTime <= event.deviceTime,
-        )
-        .at(-1)?.id ?? null,
+    clockInId: findPrecedingClockInId(remoteDocuments, event),
     rejectReason: event.rejectReason,
     distanceM: null,
     visit:
